@@ -12,7 +12,7 @@ export interface Database {
   write<Result>(operation: Operation<Result>): Promise<Result>;
 }
 
-async function runTransaction<Result>(
+export async function runTransaction<Result>(
   execute: ExecuteSql,
   operation: Operation<Result>,
 ): Promise<Result> {
