@@ -1,7 +1,7 @@
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 import { palettes, type Palette } from './theme/colors';
-import { fontFamilies, typeScale } from './theme/typography';
+import { fontFamilies, typeScale, type TextMetrics } from './theme/typography';
 
 function createColorVariables(palette: Palette): Record<string, string> {
   return Object.fromEntries(
@@ -13,10 +13,15 @@ const colors = Object.fromEntries(
   Object.keys(palettes.light).map(token => [token, `var(--color-${token})`]),
 );
 
+function createFontSize(metrics: TextMetrics): string | [string, string] {
+  const size = `${metrics.fontSize}px`;
+  return metrics.lineHeight ? [size, `${metrics.lineHeight}px`] : size;
+}
+
 const fontSize = Object.fromEntries(
-  Object.entries(typeScale).map(([name, size]): [string, [string, string]] => [
+  Object.entries(typeScale).map(([name, metrics]) => [
     name,
-    [`${size.fontSize}px`, `${size.lineHeight}px`],
+    createFontSize(metrics),
   ]),
 );
 
@@ -33,6 +38,8 @@ export default {
     extend: {
       fontFamily: fontFamilies,
       borderRadius: { input: '14px', card: '20px', dialog: '28px' },
+
+      letterSpacing: { overline: '0.6px' },
       minHeight: { button: '52px' },
       maxWidth: { content: '640px', dialog: '400px' },
     },

@@ -6,10 +6,17 @@ export const fontFamilies = {
   'sans-bold': 'PlusJakartaSans-Bold',
 };
 
-/**
- * `maxScale` caps the system text size multiplier. Large styles grow less than
- * body text, as they do in both platforms' own type ramps.
- */
+export interface TextMetrics {
+  fontSize: number;
+  /** Omitted for inputs: iOS misaligns single-line text that has one. */
+  lineHeight?: number;
+  /**
+   * Caps the system text size multiplier. Large styles grow less than body
+   * text, as they do in both platforms' own type ramps.
+   */
+  maxScale: number;
+}
+
 export const typeScale = {
   display: { fontSize: 32, lineHeight: 38, maxScale: 1.4 },
   metric: { fontSize: 24, lineHeight: 30, maxScale: 1.5 },
@@ -19,6 +26,8 @@ export const typeScale = {
   body: { fontSize: 15, lineHeight: 21, maxScale: 2 },
   caption: { fontSize: 13, lineHeight: 18, maxScale: 2 },
   small: { fontSize: 12, lineHeight: 16, maxScale: 2 },
-};
+  input: { fontSize: 15, maxScale: 2 },
+  numeric: { fontSize: 22, maxScale: 1.5 },
+} satisfies Record<string, TextMetrics>;
 
 export type TextSize = keyof typeof typeScale;
