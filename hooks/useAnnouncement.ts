@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Reads `message` to screen readers whenever it changes to a non-null value. */
+export function useAnnouncement(message: string | null): void {
+  useEffect(() => {
+    if (message !== null) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+}
