@@ -1,0 +1,42 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import clsx from 'clsx';
+import { useCallback, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SCREEN_TRANSITION_MS } from '../theme/motion';
+
+interface TransitionGuardProps {
+  children: ReactNode;
+}
+
+/**
+ * Ignores touches while a screen enters or leaves. Primary buttons share one
+ * position, so the second tap of a double tap would press the next screen's.
+ */
+export default function TransitionGuard({ children }: TransitionGuardProps) {
+  const navigation = useNavigation();
+  const [isTransitioning, setIsTransitioning] = useState(() =>
+    navigation.canGoBack(),
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      const timeoutId = setTimeout(
+        () => setIsTransitioning(false),
+        SCREEN_TRANSITION_MS,
+      );
+      return () => {
+        clearTimeout(timeoutId);
+        setIsTransitioning(true);
+      };
+    }, []),
+  );
+
+  return (
+    <View
+      collapsable={false}
+      className={clsx('flex-1', isTransitioning && 'pointer-events-none')}
+    >
+      {children}
+    </View>
+  );
+}
