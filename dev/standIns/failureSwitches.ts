@@ -8,6 +8,8 @@ export interface FailureSwitches {
   open: boolean;
   read: boolean;
   write: boolean;
+  /** Makes reads hang, which shows the loading state. */
+  stall?: boolean;
 }
 
 function wrapConnection(
@@ -23,6 +25,9 @@ function wrapConnection(
       }
       if (switches.read && sql.startsWith('SELECT')) {
         throw new Error('Simulated read failure');
+      }
+      if (switches.stall && sql.startsWith('SELECT')) {
+        return new Promise(() => {});
       }
       return connection.execute(sql, parameters);
     },

@@ -1,0 +1,161 @@
+import type { SampleTrial } from './sampleTrial';
+
+/** A few weeks of ordinary use. The values are invented, not recommendations. */
+export const KITCHEN_SAMPLE: SampleTrial[] = [
+  {
+    key: 'wings1',
+    daysAgo: 21,
+    setup: {
+      temperatureValue: 220,
+      durationSec: 960,
+      amount: '500 g',
+      sourceNote: 'Flats and drums, dry rub',
+      preheat: true,
+      preheatMin: 3,
+      basketLoad: 'crowded',
+      midpointAction: 'flip',
+    },
+    result: {
+      browning: 2,
+      crispness: 3,
+      centerTexture: 2,
+      notes: 'Dark tips, soft where they touched.',
+    },
+  },
+  {
+    daysAgo: 19,
+    setup: {
+      food: 'Leftover pizza',
+      temperatureValue: 170,
+      durationSec: 270,
+      amount: '2 slices',
+      midpointAction: 'none',
+    },
+    result: { browning: 4, crispness: 5, centerTexture: 4 },
+    isPreferred: true,
+  },
+  {
+    daysAgo: 16,
+    setup: {
+      food: 'Jalapeño poppers',
+      applianceLabel: 'Dual drawer',
+      temperatureValue: 375,
+      temperatureUnit: 'F',
+      durationSec: 540,
+      startingState: 'frozen',
+    },
+    result: {
+      browning: 3,
+      crispness: 3,
+      centerTexture: 2,
+      nextAdjustment: 'Give them more room.',
+    },
+  },
+  {
+    key: 'wings2',
+    cloneOf: 'wings1',
+    daysAgo: 14,
+    setup: { durationSec: 1080 },
+    isDeleted: true,
+  },
+  {
+    key: 'fries1',
+    daysAgo: 12,
+    setup: {
+      food: 'Frozen fries',
+      applianceLabel: 'Dual drawer',
+      sourceNote: 'Crinkle cut',
+      temperatureValue: 380,
+      temperatureUnit: 'F',
+      durationSec: 840,
+      amount: '300 g',
+      startingState: 'frozen',
+    },
+    result: {
+      browning: 2,
+      crispness: 2,
+      centerTexture: 4,
+      nextAdjustment: 'Hotter, and shake twice.',
+    },
+  },
+  {
+    daysAgo: 10,
+    setup: {
+      food: 'Tofu',
+      temperatureValue: 190,
+      durationSec: 900,
+      amount: '1 block',
+      sourceNote: 'Extra firm, pressed',
+    },
+  },
+  {
+    cloneOf: 'fries1',
+    daysAgo: 8,
+    setup: { temperatureValue: 400, durationSec: 960, midpointNote: 'Twice' },
+    result: { browning: 4, crispness: 5, centerTexture: 4 },
+    isPreferred: true,
+  },
+  {
+    key: 'wings3',
+    cloneOf: 'wings2',
+    daysAgo: 7,
+    setup: { temperatureValue: 210, durationSec: 1170 },
+    result: {
+      browning: 3,
+      crispness: 3,
+      centerTexture: 4,
+      nextAdjustment: 'Cook in two batches.',
+    },
+  },
+  {
+    daysAgo: 6,
+    setup: {
+      food: 'Salmon',
+      temperatureValue: 185,
+      durationSec: 570,
+      amount: '2 fillets',
+      midpointAction: 'none',
+    },
+    result: { browning: 3, crispness: 3, centerTexture: 5 },
+  },
+  {
+    key: 'wings4',
+    cloneOf: 'wings3',
+    daysAgo: 4,
+    setup: {
+      temperatureValue: 200,
+      durationSec: 1320,
+      basketLoad: 'single_layer',
+    },
+    result: {
+      browning: 5,
+      crispness: 5,
+      centerTexture: 4,
+      notes: 'Best skin so far. The drums were a little tight.',
+      nextAdjustment: 'A little cooler and longer, so the middle catches up.',
+    },
+    isPreferred: true,
+  },
+  {
+    cloneOf: 'wings4',
+    daysAgo: 2,
+    setup: { midpointAction: 'shake' },
+    result: { browning: 4, crispness: 4, centerTexture: 4 },
+  },
+  {
+    daysAgo: 1,
+    setup: {
+      food: 'Brussels sprouts',
+      temperatureValue: 180,
+      durationSec: 870,
+      amount: '400 g',
+      sourceNote: 'Halved, olive oil',
+    },
+    result: { browning: 4, crispness: 3, centerTexture: 3 },
+  },
+  {
+    cloneOf: 'wings4',
+    daysAgo: 0,
+    setup: { temperatureValue: 190, durationSec: 1440 },
+  },
+];

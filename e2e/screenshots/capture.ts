@@ -1,0 +1,18 @@
+import path from 'node:path';
+import { test } from '../preview';
+import { SCENES } from './scenes';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screenshots');
+const ANIMATION_TIMEOUT_MS = 600;
+
+for (const [sceneName, { query, run }] of Object.entries(SCENES)) {
+  test(sceneName, async ({ page, preview }, { project }) => {
+    await preview.open([query, project.metadata.query].join('&'));
+    await run(preview, async name => {
+      await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`),
+      });
+    });
+  });
+}
