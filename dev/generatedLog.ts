@@ -2,11 +2,11 @@ import defaultPrompts from '../assets/prompts.json';
 import { SCORE_VALUES } from '../domain/scores';
 import { getFoodKey } from '../domain/text';
 import type { Trial, TrialSetup } from '../domain/trial';
-import type { ExecuteSql } from '../services/database/connection';
+import type { ExecuteSql, SqlValue } from '../services/database/connection';
 import { runTransaction } from '../services/database/database';
 import {
   convertSetupToColumns,
-  insertTrialRow,
+  insertTrialRows,
 } from '../services/database/trialRows';
 
 const FOODS = [
@@ -28,6 +28,7 @@ const NOTES = [
 ];
 const ADJUSTMENTS = ['Lower and longer', 'Shake twice', 'Smaller batch', ''];
 
+const INSERT_BATCH_SIZE = 50;
 const CLONE_PROBABILITY = 0.5;
 const DRAFT_PROBABILITY = 0.2;
 const NEWEST_TIME_MS = Date.UTC(2026, 0, 1, 18);
@@ -171,20 +172,25 @@ export function generateTrials(trialCount: number, seed = 1): Trial[] {
   return markNewestPreferred(trials);
 }
 
+function convertTrialToColumns(trial: Trial): Record<string, SqlValue> {
+  return {
+    ...trial,
+    ...convertSetupToColumns(trial),
+    preheat: Number(trial.preheat),
+    isPreferred: Number(trial.isPreferred),
+    hasDeletedParent: Number(trial.hasDeletedParent),
+  };
+}
+
 /** Inserts `trials`, sorted oldest first, in one transaction. */
 export function insertTrials(
   execute: ExecuteSql,
   trials: Trial[],
 ): Promise<void> {
   return runTransaction(execute, async () => {
-    for (const trial of trials) {
-      await insertTrialRow(execute, {
-        ...trial,
-        ...convertSetupToColumns(trial),
-        preheat: Number(trial.preheat),
-        isPreferred: Number(trial.isPreferred),
-        hasDeletedParent: Number(trial.hasDeletedParent),
-      });
+    for (let index = 0; index < trials.length; index += INSERT_BATCH_SIZE) {
+      const batch = trials.slice(index, index + INSERT_BATCH_SIZE);
+      await insertTrialRows(execute, batch.map(convertTrialToColumns));
     }
   });
 }

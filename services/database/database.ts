@@ -1,3 +1,4 @@
+import { compactSmallDatabase } from './compaction';
 import type { ExecuteSql, SqlConnection } from './connection';
 
 type Operation<Result> = (execute: ExecuteSql) => Promise<Result>;
@@ -10,6 +11,8 @@ export interface Database {
   read<Result>(operation: Operation<Result>): Promise<Result>;
   /** Runs `operation` in a transaction; rolls back and rethrows on failure. */
   write<Result>(operation: Operation<Result>): Promise<Result>;
+  /** Like `write`, then removes leftover copies of deleted text from the file. */
+  writeAndCompact(operation: Operation<void>): Promise<void>;
 }
 
 export async function runTransaction<Result>(
@@ -44,5 +47,11 @@ export function createDatabase({ execute }: SqlConnection): Database {
     read: enqueueOperation,
     write: operation =>
       enqueueOperation(() => runTransaction(execute, operation)),
+    writeAndCompact: operation =>
+      enqueueOperation(async () => {
+        await runTransaction(execute, operation);
+        // The write is committed, so a failed compaction must not reject it.
+        await compactSmallDatabase(execute).catch(() => {});
+      }),
   };
 }

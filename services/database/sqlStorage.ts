@@ -20,7 +20,7 @@ function createRepositories(database: Database): Repositories {
     snapshots: createSqlSnapshotRepository(database),
     schemaVersion: SCHEMA_VERSION,
     resetAll: () =>
-      database.write(async execute => {
+      database.writeAndCompact(async execute => {
         await execute('DELETE FROM snapshots');
         await execute('DELETE FROM trials');
         await restoreAllPromptRows(execute);

@@ -10,7 +10,7 @@ import {
   convertSetupToColumns,
   findPreferredTrial,
   getTrial,
-  insertTrialRow,
+  insertTrialRows,
   updateTrialRow,
 } from './trialRows';
 import { generateUuid } from './uuid';
@@ -23,15 +23,17 @@ async function insertDraft(
 ): Promise<string> {
   const id = await generateUuid(execute);
   const timestamp = new Date().toISOString();
-  await insertTrialRow(execute, {
-    ...convertSetupToColumns(setup),
-    id,
-    parentTrialId: parent?.id ?? null,
-    rootTrialId: parent?.rootTrialId ?? id,
-    promptId,
-    createdAt: timestamp,
-    updatedAt: timestamp,
-  });
+  await insertTrialRows(execute, [
+    {
+      ...convertSetupToColumns(setup),
+      id,
+      parentTrialId: parent?.id ?? null,
+      rootTrialId: parent?.rootTrialId ?? id,
+      promptId,
+      createdAt: timestamp,
+      updatedAt: timestamp,
+    },
+  ]);
   return id;
 }
 
@@ -119,7 +121,10 @@ async function deleteTrial(
   await execute('DELETE FROM trials WHERE id = ?', [trialId]);
 }
 
-export function createSqlTrialWriter({ write }: Database): TrialWriter {
+export function createSqlTrialWriter({
+  write,
+  writeAndCompact,
+}: Database): TrialWriter {
   return {
     createTrial: (setup, promptId = null) =>
       write(async execute => {
@@ -144,6 +149,7 @@ export function createSqlTrialWriter({ write }: Database): TrialWriter {
     unmarkPreferred: trialId =>
       write(execute => setPreferred(execute, trialId, false)),
 
-    deleteTrial: trialId => write(execute => deleteTrial(execute, trialId)),
+    deleteTrial: trialId =>
+      writeAndCompact(execute => deleteTrial(execute, trialId)),
   };
 }

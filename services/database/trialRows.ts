@@ -91,15 +91,17 @@ export function convertSetupToColumns(
   };
 }
 
-export async function insertTrialRow(
+/** Runs one statement. Every row must have the columns of the first. */
+export async function insertTrialRows(
   execute: ExecuteSql,
-  columns: Record<string, SqlValue>,
+  rows: Record<string, SqlValue>[],
 ): Promise<void> {
-  const names = Object.keys(columns);
-  const placeholders = names.map(() => '?');
+  const names = Object.keys(rows[0]!);
+  const placeholders = `(${names.map(() => '?').join(', ')})`;
   await execute(
-    `INSERT INTO trials (${names.join(', ')}) VALUES (${placeholders.join(', ')})`,
-    Object.values(columns),
+    `INSERT INTO trials (${names.join(', ')})
+     VALUES ${rows.map(() => placeholders).join(', ')}`,
+    rows.flatMap(row => names.map(name => row[name]!)),
   );
 }
 
