@@ -1,5 +1,5 @@
 import { LIMITS, type TextKey } from '../limits';
-import { countCharacters } from '../text';
+import { countCharacters, sanitizeText } from '../text';
 
 export type ParseResult<Value> =
   { isValid: true; value: Value } | { isValid: false; message: string };
@@ -54,6 +54,6 @@ export function createTextParser<Key extends TextKey>(
     if (length > maxLength) {
       return rejectInput(`Shorten this to ${maxLength} characters or fewer.`);
     }
-    return acceptValue({ [key]: text.trim() } as Record<Key, string>);
+    return acceptValue({ [key]: sanitizeText(text) } as Record<Key, string>);
   };
 }
