@@ -33,11 +33,12 @@ function selectNewestFirst(
   execute: ExecuteSql,
   conditions: Condition[],
   limit: number,
+  indexClause = '',
 ): Promise<Trial[]> {
   const where = conditions.map(condition => condition.sql).join(' AND ');
   return selectTrials(
     execute,
-    `WHERE ${where} ORDER BY sequence DESC LIMIT ?`,
+    `${indexClause} WHERE ${where} ORDER BY sequence DESC LIMIT ?`,
     [...conditions.flatMap(condition => condition.parameters), limit],
   );
 }
@@ -61,12 +62,18 @@ export async function selectTrialPage(
   filter: TrialFilter,
   { searchText, cursor }: PageRequest,
 ): Promise<TrialPage> {
+  const searchConditions = createSearchConditions(searchText);
   const conditions = [
     { sql: FILTER_SQL[filter], parameters: [] },
     createCursorCondition(cursor),
-    ...createSearchConditions(searchText),
+    ...searchConditions,
   ];
-  return createPage(await selectNewestFirst(execute, conditions, ROW_LIMIT));
+  // Left to itself, the planner scans whole rows, notes included, in a search.
+  const indexClause =
+    searchConditions.length > 0 ? 'INDEXED BY trialsForSearch' : '';
+  return createPage(
+    await selectNewestFirst(execute, conditions, ROW_LIMIT, indexClause),
+  );
 }
 
 /** The parent, the same food and the rest, each newest first. */

@@ -68,6 +68,7 @@ const STATEMENTS = [
   'CREATE INDEX trialsByFoodKey ON trials (foodKey)',
   'CREATE INDEX trialsByFoodSearchText ON trials (foodSearchText)',
   'CREATE INDEX trialsByApplianceSearchText ON trials (applianceSearchText)',
+  'CREATE INDEX trialsForSearch ON trials (sequence, status, isPreferred, foodSearchText, applianceSearchText)',
   'CREATE INDEX trialsByParent ON trials (parentTrialId)',
   'CREATE INDEX trialsByRoot ON trials (rootTrialId)',
 
