@@ -32,7 +32,7 @@ export default function Chip({
       aria-label={accessibleName}
       aria-checked={isChecked}
       onPress={() => onPress()}
-      className="min-h-11 justify-center active:opacity-60"
+      className="min-h-11 justify-center py-1 active:opacity-60"
     >
       <View
         className={clsx(

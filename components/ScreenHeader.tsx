@@ -16,14 +16,14 @@ export default function ScreenHeader({ title, children }: ScreenHeaderProps) {
   return (
     <View className="min-h-14 flex-row items-center px-2">
       <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
-      <View className="flex-1">
+      <View className="flex-1 flex-row flex-wrap items-center">
         {title !== undefined && (
-          <AppText role="heading" variant="heading">
+          <AppText role="heading" variant="heading" className="max-w-full">
             {title}
           </AppText>
         )}
+        <View className="ml-auto flex-row">{children}</View>
       </View>
-      {children}
     </View>
   );
 }

@@ -9,6 +9,8 @@ export interface TextBoxProps extends TextInputProps {
   label: string;
   errorMessage?: string;
   isNumeric?: boolean;
+  /** Reserves room for several lines. */
+  isTall?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -18,6 +20,7 @@ export default function TextBox({
   label,
   errorMessage,
   isNumeric = false,
+  isTall = false,
   leading,
   trailing,
   className,
@@ -57,7 +60,7 @@ export default function TextBox({
           isNumeric
             ? 'py-2.5 font-serif text-numeric'
             : 'py-3 font-sans text-input',
-          inputProps.multiline && 'min-h-24',
+          isTall && 'min-h-24',
         )}
         {...inputProps}
       />

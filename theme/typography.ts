@@ -22,7 +22,7 @@ export const typeScale = {
   metric: { fontSize: 24, lineHeight: 30, maxScale: 1.5 },
   heading: { fontSize: 20, lineHeight: 26, maxScale: 1.6 },
   subheading: { fontSize: 17, lineHeight: 22, maxScale: 1.8 },
-  button: { fontSize: 16, lineHeight: 22, maxScale: 2 },
+  button: { fontSize: 16, lineHeight: 22, maxScale: 1.75 },
   body: { fontSize: 15, lineHeight: 21, maxScale: 2 },
   caption: { fontSize: 13, lineHeight: 18, maxScale: 2 },
   small: { fontSize: 12, lineHeight: 16, maxScale: 2 },

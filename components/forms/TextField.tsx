@@ -11,11 +11,15 @@ import TextBox, { type TextBoxProps } from '../TextBox';
 import CharacterCounter from './CharacterCounter';
 import FieldFrame from './FieldFrame';
 
-const SINGLE_LINE_PROPS: Partial<TextBoxProps> = {
-  returnKeyType: 'next',
-  submitBehavior: 'submit',
-  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
-};
+const LAYOUTS = {
+  singleLine: {
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+  },
+  growing: { multiline: true, scrollEnabled: false },
+  paragraph: { multiline: true, scrollEnabled: false, isTall: true },
+} satisfies Record<string, Partial<TextBoxProps>>;
 
 interface TextFieldProps<Input extends FieldValues, Output> {
   control: Control<Input, unknown, Output>;
@@ -23,7 +27,7 @@ interface TextFieldProps<Input extends FieldValues, Output> {
   label: string;
   placeholder: string;
   isOptional?: boolean;
-  isMultiline?: boolean;
+  layout?: keyof typeof LAYOUTS;
   /** Shown after the label. */
   accessory?: ReactNode;
   /** Rendered under the input, with the current text and its setter. */
@@ -37,7 +41,7 @@ export default function TextField<Input extends FieldValues, Output>({
   label,
   placeholder,
   isOptional,
-  isMultiline = false,
+  layout = 'singleLine',
   accessory,
   renderFooter,
 }: TextFieldProps<Input, Output>) {
@@ -66,9 +70,7 @@ export default function TextField<Input extends FieldValues, Output>({
         value={field.value}
         onChangeText={field.onChange}
         errorMessage={errorMessage}
-        {...(isMultiline
-          ? { multiline: true, scrollEnabled: false }
-          : SINGLE_LINE_PROPS)}
+        {...LAYOUTS[layout]}
       />
       {renderFooter?.(field.value, field.onChange)}
     </FieldFrame>

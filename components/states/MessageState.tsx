@@ -40,7 +40,8 @@ export default function MessageState({
         <View className="mt-3 w-full max-w-72 gap-3">{children}</View>
       </View>
       <View className="grow" />
-      <View className="grow" />
+      {/* The minimum height lets the buttons scroll clear of a floating button. */}
+      <View className="min-h-16 grow" />
       <BottomInset />
     </ScreenScrollView>
   );

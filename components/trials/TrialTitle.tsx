@@ -11,7 +11,7 @@ interface TrialTitleProps {
 /** The food, followed by a star when the trial is preferred. */
 export default function TrialTitle({ trial, variant }: TrialTitleProps) {
   return (
-    <View className="shrink flex-row items-center gap-1.5">
+    <View className="max-w-full flex-row items-center gap-1.5">
       <AppText variant={variant} numberOfLines={2} className="shrink">
         {trial.food}
       </AppText>

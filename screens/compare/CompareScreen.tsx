@@ -53,11 +53,11 @@ function Comparison({ first, second }: { first: Trial; second: Trial }) {
           />
         </View>
       </ScreenHeader>
-      <View className="flex-row gap-3 px-5 pb-2">
-        <ColumnHeader column="A" trial={a} />
-        <ColumnHeader column="B" trial={b} />
-      </View>
       <ScreenScrollView>
+        <View className="flex-row gap-3">
+          <ColumnHeader column="A" trial={a} />
+          <ColumnHeader column="B" trial={b} />
+        </View>
         <View className="-my-1 flex-row flex-wrap items-center justify-between gap-x-2">
           <AppText role="heading" variant="bodyStrong">
             {describeDifferenceCount(setupRows)}

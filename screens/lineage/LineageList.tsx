@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
+import AppText from '../../components/AppText';
 import BottomInset from '../../components/BottomInset';
+import { formatCount } from '../../domain/formatting';
 import type { LineageNode } from '../../domain/lineage';
 import LineageRow from './LineageRow';
 
@@ -8,6 +10,12 @@ import LineageRow from './LineageRow';
 const INITIAL_EARLIER_ROW_COUNT = 16;
 const BATCH_ROW_COUNT = 8;
 const SCROLL_RETRY_DELAY_MS = 16;
+
+function describeLineage(trialCount: number): string {
+  return trialCount === 1
+    ? 'Just this trial so far. Clone it to see what each change does.'
+    : `${formatCount(trialCount, 'trial')}, and what you changed each time.`;
+}
 
 function ListFooter() {
   return (
@@ -73,6 +81,11 @@ export default function LineageList({
       onStartReachedThreshold={1}
       maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
       contentContainerClassName="px-5 pt-1"
+      ListHeaderComponent={
+        <AppText color="foreground-muted" className="pb-3">
+          {describeLineage(nodes.length)}
+        </AppText>
+      }
       ListFooterComponent={ListFooter}
     />
   );

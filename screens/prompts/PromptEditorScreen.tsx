@@ -4,7 +4,6 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import DiscardChangesDialog from '../../components/dialogs/DiscardChangesDialog';
 import FormScreen from '../../components/forms/FormScreen';
-import TextField from '../../components/forms/TextField';
 import QueryGate from '../../components/states/QueryGate';
 import { PROMPT_PARSERS } from '../../domain/input/promptInput';
 import type { Prompt } from '../../domain/prompt';
@@ -15,6 +14,7 @@ import { usePromptMutations, usePromptsQuery } from '../../hooks/usePrompts';
 import { useScreenAction } from '../../hooks/useScreenAction';
 import type { ScreenProps } from '../../navigation/types';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
+import PromptFields from './PromptFields';
 
 const TITLE = 'Edit prompt';
 
@@ -46,20 +46,7 @@ function PromptForm({ prompt }: { prompt: Prompt }) {
           When you start a trial, the title becomes its food and the hint
           becomes its source note.
         </AppText>
-        <TextField
-          control={form.control}
-          name="title"
-          label="Title"
-          placeholder="Name of the food"
-        />
-        <TextField
-          control={form.control}
-          name="hint"
-          label="Hint"
-          placeholder="What is worth noting?"
-          isOptional
-          isMultiline
-        />
+        <PromptFields control={form.control} />
         <Card className="gap-0.5 p-4">
           <AppText variant="overline" color="foreground-muted" className="mb-1">
             Original

@@ -4,7 +4,11 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
-import { formatCount, joinParts } from '../../domain/formatting';
+import {
+  formatCount,
+  formatQuantity,
+  joinParts,
+} from '../../domain/formatting';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import type { TrialCounts } from '../../services/trialRepository';
@@ -17,7 +21,9 @@ function describeCounts(counts?: TrialCounts): string {
   const { totalCount, preferredCount } = counts;
   return joinParts(
     formatCount(totalCount, 'trial'),
-    preferredCount > 0 ? `${preferredCount.toLocaleString()} preferred` : '',
+    preferredCount > 0
+      ? formatQuantity(preferredCount.toLocaleString(), 'preferred')
+      : '',
   );
 }
 

@@ -38,7 +38,7 @@ function ResultFields({ control }: ResultFieldsProps) {
         label="Notes"
         placeholder="What did you notice?"
         isOptional
-        isMultiline
+        layout="paragraph"
       />
       <TextField
         control={control}
@@ -46,7 +46,7 @@ function ResultFields({ control }: ResultFieldsProps) {
         label="Next adjustment"
         placeholder="What would you change next time?"
         isOptional
-        isMultiline
+        layout="paragraph"
       />
     </>
   );
