@@ -1,8 +1,9 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import clsx from 'clsx';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SCREEN_TRANSITION_MS } from '../theme/motion';
+import { useRootNavigation } from './useRootNavigation';
 
 interface TransitionGuardProps {
   children: ReactNode;
@@ -13,7 +14,7 @@ interface TransitionGuardProps {
  * position, so the second tap of a double tap would press the next screen's.
  */
 export default function TransitionGuard({ children }: TransitionGuardProps) {
-  const navigation = useNavigation();
+  const navigation = useRootNavigation();
   const [isTransitioning, setIsTransitioning] = useState(() =>
     navigation.canGoBack(),
   );
@@ -29,6 +30,17 @@ export default function TransitionGuard({ children }: TransitionGuardProps) {
         setIsTransitioning(true);
       };
     }, []),
+  );
+
+  // After a swipe back, the transition has ended before the screen gains focus.
+  useEffect(
+    () =>
+      navigation.addListener('transitionEnd', ({ data }) => {
+        if (!data.closing) {
+          setIsTransitioning(false);
+        }
+      }),
+    [navigation],
   );
 
   return (

@@ -1,34 +1,36 @@
 import { CommonActions } from '@react-navigation/native';
+import type { RootStackParamList } from './types';
 import { useRootNavigation } from './useRootNavigation';
 
 /**
  * Returns a function that closes the current form and shows the trial's Detail.
- * Back from there leads to neither the form nor Prompts.
+ * A new Detail also replaces the screen that opened the form (Prompts, or the
+ * Detail of a clone's parent), so that a run of trials does not deepen the stack.
  */
 export function useShowSavedTrial(): (trialId: string) => void {
   const navigation = useRootNavigation();
 
   return trialId => {
     const state = navigation.getState();
-    const earlierRoutes = state.routes
-      .slice(0, -1)
-      .filter(route => route.name !== 'Prompts');
-    const opener = earlierRoutes.at(-1);
-    const openerParams = opener?.params as { trialId?: string } | undefined;
-
-    if (opener?.name === 'TrialDetail' && openerParams?.trialId === trialId) {
+    const opener = state.routes.at(-2)!;
+    const isOwnDetail =
+      opener.name === 'TrialDetail' &&
+      (opener.params as RootStackParamList['TrialDetail']).trialId === trialId;
+    if (isOwnDetail) {
       navigation.goBack();
-    } else {
-      navigation.dispatch(
-        CommonActions.reset({
-          ...state,
-          index: earlierRoutes.length,
-          routes: [
-            ...earlierRoutes,
-            { name: 'TrialDetail', params: { trialId } },
-          ],
-        }),
-      );
+      return;
     }
+
+    const keptRoutes = state.routes.slice(
+      0,
+      opener.name === 'TrialList' ? -1 : -2,
+    );
+    navigation.dispatch(
+      CommonActions.reset({
+        ...state,
+        index: keptRoutes.length,
+        routes: [...keptRoutes, { name: 'TrialDetail', params: { trialId } }],
+      }),
+    );
   };
 }

@@ -21,7 +21,7 @@ export interface SnapshotWriter {
 
 /** The first value of `getInput` is the unchanged form, which has no snapshot. */
 export function createSnapshotWriter<Form extends SnapshotForm>(
-  snapshots: SnapshotRepository,
+  snapshots: Pick<SnapshotRepository, 'saveSnapshot' | 'deleteSnapshot'>,
   key: SnapshotKey<Form>,
   getInput: () => SnapshotInputs[Form],
 ): SnapshotWriter {

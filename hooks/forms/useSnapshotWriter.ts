@@ -10,6 +10,7 @@ import {
   createSnapshotWriter,
   type SnapshotWriter,
 } from '../../services/snapshotWriter';
+import { useDeleteSnapshot } from '../useSnapshots';
 import type { ParsedFormState } from './useParsedForm';
 
 /** Writes a snapshot after each change, on backgrounding and on unmount. */
@@ -17,9 +18,12 @@ export function useSnapshotWriter<Form extends SnapshotForm, Output>(
   { getValues, subscribe }: ParsedFormState<SnapshotInputs[Form], Output>,
   key: SnapshotKey<Form>,
 ): SnapshotWriter {
-  const { snapshots } = useRepositories();
+  const { saveSnapshot } = useRepositories().snapshots;
+  const deleteSnapshot = useDeleteSnapshot();
   const [writer] = useState(() =>
-    createSnapshotWriter(snapshots, key, () => getValues()),
+    createSnapshotWriter({ saveSnapshot, deleteSnapshot }, key, () =>
+      getValues(),
+    ),
   );
 
   useEffect(() => {

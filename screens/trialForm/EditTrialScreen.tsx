@@ -17,6 +17,7 @@ import type {
   PreferredConflictResolution,
   TrialDetail,
 } from '../../services/trialRepository';
+import { resetTrialList } from '../../stores/trialListStore';
 import KeepCloneDialog from './KeepCloneDialog';
 import TrialForm from './TrialForm';
 
@@ -52,6 +53,10 @@ function EditTrialForm({
   ): Promise<void> {
     await finishForm(() => updateSetup(trial.id, setup, resolution));
     replaceDialog.close();
+    if (isNewClone) {
+      // An earlier filter or search could hide the new draft from the list.
+      resetTrialList();
+    }
     showSavedTrial(trial.id);
   }
 

@@ -28,13 +28,13 @@ export default function KeepCloneDialog({
           : 'It’s an exact copy of the trial you cloned.'
       }
       actions={[
-        { label: 'Delete draft', variant: 'danger', onPress: onDelete },
-        { label: 'Keep draft', variant: 'secondary', onPress: onKeep },
         {
           label: 'Keep editing',
           variant: 'secondary',
           onPress: leaveGuard.cancelLeave,
         },
+        { label: 'Keep draft', variant: 'primary', onPress: onKeep },
+        { label: 'Delete draft', variant: 'dangerText', onPress: onDelete },
       ]}
     />
   );

@@ -13,6 +13,7 @@ import { usePromptsQuery } from '../../hooks/usePrompts';
 import { useTrialMutations } from '../../hooks/useTrialMutations';
 import type { ScreenProps } from '../../navigation/types';
 import { useShowSavedTrial } from '../../navigation/useShowSavedTrial';
+import { resetTrialList } from '../../stores/trialListStore';
 import TrialForm from './TrialForm';
 
 const TITLE = 'New trial';
@@ -35,7 +36,10 @@ function NewTrialForm({ prompt, restoresSnapshot }: NewTrialFormProps) {
     });
 
   const submitForm = useSubmit(form, async ({ promptId, ...setup }) => {
-    showSavedTrial(await finishForm(() => createTrial(setup, promptId)));
+    const trialId = await finishForm(() => createTrial(setup, promptId));
+    // An earlier filter or search could hide the new trial from the list.
+    resetTrialList();
+    showSavedTrial(trialId);
   });
 
   return (

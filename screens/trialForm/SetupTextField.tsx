@@ -6,13 +6,18 @@ import type { SetupFieldProps } from './setupFieldProps';
 const TEXT_FIELDS = {
   food: { label: 'Food', placeholder: 'What are you cooking?' },
   applianceLabel: { label: 'Appliance', placeholder: 'Which air fryer?' },
-  sourceNote: { label: 'Source note', placeholder: 'Brand, recipe or package' },
+  sourceNote: {
+    label: 'Source note',
+    placeholder: 'Brand, recipe or package',
+    layout: 'growing',
+  },
   amount: { label: 'Amount', placeholder: 'Weight or pieces' },
   midpointNote: {
     label: 'Midpoint note',
     placeholder: 'Timing or a temperature change',
+    layout: 'growing',
   },
-};
+} as const;
 
 interface SetupTextFieldProps extends SetupFieldProps {
   name: keyof typeof TEXT_FIELDS;
