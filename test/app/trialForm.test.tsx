@@ -1,0 +1,276 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import {
+  choose,
+  fill,
+  fillRequiredFields,
+  getButton,
+  getInput,
+  getRadio,
+  listCardFoods,
+  press,
+  queryButton,
+  queryHeading,
+} from '../support/interactions';
+import { setUpTestApp } from '../support/testApp';
+
+const app = setUpTestApp();
+
+async function openNewTrialForm() {
+  await app.launch();
+  await press(queryButton('Custom trial') ? 'Custom trial' : 'New trial');
+}
+
+async function saveAndReadTrial() {
+  await press('Save as draft');
+  return (await app.listTrials())[0];
+}
+
+describe('a new trial', () => {
+  test('starts at °C, no preheat, no midpoint action and nothing chosen', async () => {
+    await openNewTrialForm();
+
+    expect(getRadio('Unit °C')).toBeChecked();
+    expect(getRadio('Preheat No')).toBeChecked();
+    expect(getButton('Midpoint action, None')).toBeOnTheScreen();
+    expect(getButton('Starting state, Choose')).toBeOnTheScreen();
+    expect(getButton('Basket load, Choose')).toBeOnTheScreen();
+  });
+
+  test('has no number in any placeholder', async () => {
+    await openNewTrialForm();
+    await choose('Preheat Yes');
+
+    expect(getInput('Midpoint note').props.placeholder).toMatch(/timing/i);
+    expect(screen.queryAllByPlaceholderText(/\d/)).toEqual([]);
+  });
+
+  test('stores every field', async () => {
+    await openNewTrialForm();
+    await choose('Unit °F', 'Preheat Yes');
+    await fill({
+      Food: ' Wings ',
+      Appliance: 'Basket',
+      'Source note': 'Dry rub',
+      Temperature: '382,5',
+      Minutes: '22',
+      Seconds: '30',
+      Amount: '500 g',
+      'Preheat minutes': '3',
+      'Midpoint note': 'Twice',
+    });
+    await press(/^Starting state/, 'Done', /^Basket load/, 'Done');
+
+    expect(await saveAndReadTrial()).toMatchObject({
+      food: 'Wings',
+      applianceLabel: 'Basket',
+      sourceNote: 'Dry rub',
+      temperatureValue: 382.5,
+      temperatureUnit: 'F',
+      durationSec: 1350,
+      amount: '500 g',
+      startingState: 'frozen',
+      preheat: true,
+      preheatMin: 3,
+      basketLoad: 'single_layer',
+      midpointAction: 'none',
+      midpointNote: 'Twice',
+      status: 'draft',
+    });
+  });
+
+  test('shows unchosen pickers as "Other / not noted" after saving', async () => {
+    await openNewTrialForm();
+    await fillRequiredFields();
+
+    await press('Save as draft');
+
+    expect(screen.getAllByText('Other / not noted')).toHaveLength(2);
+  });
+
+  test('drops the preheat minutes when preheat is set back to No', async () => {
+    await openNewTrialForm();
+    await choose('Preheat Yes');
+    await fillRequiredFields({ 'Preheat minutes': '99' });
+    await choose('Preheat No');
+
+    expect(await saveAndReadTrial()).toMatchObject({
+      preheat: false,
+      preheatMin: null,
+    });
+  });
+
+  test('shows markup, emoji and right-to-left text as typed', async () => {
+    const food = `<b>"Joe's" 100% 🍗 فلافل`;
+    await openNewTrialForm();
+    await fillRequiredFields({ Food: food });
+
+    await press('Save as draft');
+
+    expect(queryHeading(food)).toBeOnTheScreen();
+  });
+
+  test('is not returned to by Back from Detail', async () => {
+    await openNewTrialForm();
+    await fillRequiredFields();
+
+    await press('Save as draft', 'Back');
+
+    expect(listCardFoods()).toEqual(['Wings']);
+  });
+});
+
+describe('validation', () => {
+  test('shows a message under each invalid field', async () => {
+    await openNewTrialForm();
+
+    await press('Save as draft');
+
+    expect(
+      screen.getByRole('alert', { name: 'Enter the food.' }),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByRole('alert', { name: 'Enter a temperature.' }),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByRole('alert', { name: /^Enter minutes/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('announces the messages to screen readers', async () => {
+    await openNewTrialForm();
+    await fillRequiredFields({ Food: '   ' });
+
+    await press('Save as draft');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Enter the food.',
+    );
+  });
+
+  test('the unit toggle keeps the typed number', async () => {
+    await openNewTrialForm();
+    await fill({ Temperature: '200' });
+
+    await choose('Unit °F');
+
+    expect(getInput('Temperature')).toHaveDisplayValue('200');
+  });
+
+  test('switching to the suggested unit clears the range message', async () => {
+    await openNewTrialForm();
+    await fillRequiredFields({ Temperature: '400' });
+    await press('Save as draft');
+    expect(
+      screen.getByText('Enter 50 to 300 °C. Did you mean °F?'),
+    ).toBeOnTheScreen();
+
+    await choose('Unit °F');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('text over the limit is kept, counted and blocks saving', async () => {
+    const food = 'x'.repeat(81);
+    await openNewTrialForm();
+    await fillRequiredFields({ Food: food });
+
+    expect(await saveAndReadTrial()).toBeUndefined();
+    expect(screen.getByText('81 of 80')).toBeOnTheScreen();
+    expect(getInput('Food')).toHaveDisplayValue(food);
+  });
+});
+
+describe('the iOS picker', () => {
+  async function turnWheel(newValue, newIndex) {
+    await press(/^Basket load/);
+    fireEvent(screen.getByTestId('Basket load picker'), 'change', {
+      nativeEvent: { newValue, newIndex },
+    });
+  }
+
+  test('commits the visible item on Done although the wheel did not move', async () => {
+    await openNewTrialForm();
+
+    await press(/^Basket load/, 'Done');
+
+    expect(getButton('Basket load, Single layer')).toBeOnTheScreen();
+  });
+
+  test('commits the item that the wheel was turned to', async () => {
+    await openNewTrialForm();
+    await turnWheel('crowded', 2);
+
+    await press('Done');
+
+    expect(getButton('Basket load, Crowded')).toBeOnTheScreen();
+  });
+
+  test('keeps the field unchanged on Cancel', async () => {
+    await openNewTrialForm();
+    await turnWheel('crowded', 2);
+
+    await press('Cancel');
+
+    expect(getButton('Basket load, Choose')).toBeOnTheScreen();
+  });
+});
+
+describe('name suggestions', () => {
+  test('narrow to the typed text', async () => {
+    await app.addDraft({ food: 'Wings' });
+    await app.addDraft({ food: 'Tofu' });
+    await openNewTrialForm();
+
+    await fill({ Food: 'win' });
+
+    expect(getButton('Use Wings')).toBeOnTheScreen();
+    expect(queryButton('Use Tofu')).toBeNull();
+  });
+
+  test('fill only their own field', async () => {
+    await app.addDraft({ food: 'Wings', applianceLabel: 'Basket' });
+    await openNewTrialForm();
+
+    await press('Use Basket');
+
+    expect(getInput('Appliance')).toHaveDisplayValue('Basket');
+    expect(getInput('Food')).toHaveDisplayValue('');
+    expect(getInput('Temperature')).toHaveDisplayValue('');
+  });
+});
+
+describe('editing', () => {
+  test('keeps the unit of the trial, not the default unit', async () => {
+    await app.addDraft({ temperatureValue: 400, temperatureUnit: 'F' });
+    await app.launch();
+
+    await press(/^Wings/, 'Edit');
+
+    expect(getRadio('Unit °F')).toBeChecked();
+  });
+
+  test('a completed trial is saved with "Save" and keeps its scores', async () => {
+    await app.addCompleted({}, { browning: 2 });
+    await app.launch();
+    await press(/^Wings/, 'Edit');
+    await fill({ Temperature: '190' });
+
+    await press('Save');
+
+    expect(screen.getByText('190 °C')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Browning 2 of 5')).toBeOnTheScreen();
+  });
+
+  test('updates the card in the list without moving it', async () => {
+    await app.addDraft({ food: 'Wings' });
+    await app.addDraft({ food: 'Tofu' });
+    await app.launch();
+    await press(/^Wings/, 'Edit');
+    await fill({ Food: 'Hot wings' });
+
+    await press('Save as draft', 'Back');
+
+    expect(listCardFoods()).toEqual(['Tofu', 'Hot wings']);
+  });
+});
