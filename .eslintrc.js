@@ -1,3 +1,13 @@
+const outerLayers = [
+  'components',
+  'contexts',
+  'hooks',
+  'navigation',
+  'screens',
+  'services',
+  'stores',
+  'theme',
+];
 const toolingImports = {
   group: ['dev', 'test', 'e2e', 'bench', 'scripts'].map(
     directory => `**/${directory}/**`,
@@ -9,7 +19,13 @@ const nativeServiceImports = {
   message: 'Only index.js imports services/native. Use useServices().',
 };
 const nonDomainImports = {
-  group: ['react', 'react-*', '@*/*', '../*'],
+  group: [
+    'react',
+    'react-*',
+    '@*/*',
+    'zustand',
+    ...outerLayers.map(directory => `**/${directory}/**`),
+  ],
   message: 'domain/ must not import React, storage or other layers.',
 };
 const lucideIndexImport = {
@@ -65,7 +81,7 @@ module.exports = {
     {
       files: ['domain/**'],
       excludedFiles: testFiles,
-      rules: restrictImports(nonDomainImports),
+      rules: restrictImports(toolingImports, nonDomainImports),
     },
     {
       files: testFiles,
