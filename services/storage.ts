@@ -9,6 +9,8 @@ export interface Repositories {
   schemaVersion: number;
   /** Deletes all trials, snapshots and prompt edits in one transaction. */
   resetAll(): Promise<void>;
+  /** Purges what deletes left in the file of a large log. Slow; never rejects. */
+  runDeferredCompaction(): Promise<void>;
 }
 
 export interface Storage {

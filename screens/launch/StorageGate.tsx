@@ -4,6 +4,7 @@ import Screen from '../../components/Screen';
 import LoadingState from '../../components/states/LoadingState';
 import { RepositoriesContext } from '../../contexts/RepositoriesContext';
 import { useServices } from '../../contexts/ServicesContext';
+import { useBackgroundCompaction } from '../../hooks/useBackgroundCompaction';
 import { useStorageQuery } from '../../hooks/useStorageQuery';
 import RenderErrorScreen from './RenderErrorScreen';
 import StorageErrorScreen from './StorageErrorScreen';
@@ -16,6 +17,7 @@ interface StorageGateProps {
 export default function StorageGate({ children }: StorageGateProps) {
   const { splash } = useServices();
   const { data: repositories, error, isFetched, refetch } = useStorageQuery();
+  useBackgroundCompaction(repositories);
 
   useEffect(() => {
     if (isFetched) {

@@ -1,4 +1,4 @@
-import { compactSmallDatabase } from './compaction';
+import { compactDatabase, isSmallDatabase } from './compaction';
 import type { ExecuteSql, SqlConnection } from './connection';
 
 type Operation<Result> = (execute: ExecuteSql) => Promise<Result>;
@@ -11,8 +11,12 @@ export interface Database {
   read<Result>(operation: Operation<Result>): Promise<Result>;
   /** Runs `operation` in a transaction; rolls back and rethrows on failure. */
   write<Result>(operation: Operation<Result>): Promise<Result>;
-  /** Like `write`, then removes leftover copies of deleted text from the file. */
+  /**
+   * Like `write`, then removes leftover copies of deleted text from the file.
+   * A large database leaves that step to `runDeferredCompaction`.
+   */
   writeAndCompact(operation: Operation<void>): Promise<void>;
+  runDeferredCompaction(): Promise<void>;
 }
 
 export async function runTransaction<Result>(
@@ -34,6 +38,7 @@ export async function runTransaction<Result>(
 
 export function createDatabase({ execute }: SqlConnection): Database {
   let queueTail: Promise<unknown> = Promise.resolve();
+  let isCompactionPending = false;
 
   function enqueueOperation<Result>(
     operation: Operation<Result>,
@@ -43,6 +48,18 @@ export function createDatabase({ execute }: SqlConnection): Database {
     return result;
   }
 
+  async function compactIfPending(): Promise<void> {
+    if (!isCompactionPending) {
+      return;
+    }
+    try {
+      await compactDatabase(execute);
+      isCompactionPending = false;
+    } catch {
+      // The deletion itself is committed, and the compaction stays pending.
+    }
+  }
+
   return {
     read: enqueueOperation,
     write: operation =>
@@ -50,8 +67,11 @@ export function createDatabase({ execute }: SqlConnection): Database {
     writeAndCompact: operation =>
       enqueueOperation(async () => {
         await runTransaction(execute, operation);
-        // The write is committed, so a failed compaction must not reject it.
-        await compactSmallDatabase(execute).catch(() => {});
+        isCompactionPending = true;
+        if (await isSmallDatabase(execute).catch(() => false)) {
+          await compactIfPending();
+        }
       }),
+    runDeferredCompaction: () => enqueueOperation(compactIfPending),
   };
 }

@@ -19,6 +19,7 @@ function createRepositories(database: Database): Repositories {
     prompts: createSqlPromptRepository(database),
     snapshots: createSqlSnapshotRepository(database),
     schemaVersion: SCHEMA_VERSION,
+    runDeferredCompaction: database.runDeferredCompaction,
     resetAll: () =>
       database.writeAndCompact(async execute => {
         await execute('DELETE FROM snapshots');

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import initSqlJs from 'sql.js';
 import * as trialOverviewModule from '../../screens/trialDetail/TrialOverview';
 import {
+  changeAppState,
   choose,
   fill,
   getButton,
@@ -170,6 +171,17 @@ describe('a failed read', () => {
 
     expect(getButton('Reset all data')).toBeOnTheScreen();
   });
+});
+
+test('going to the background runs the deferred compaction', async () => {
+  const repositories = await app.storage.open();
+  const compactionSpy = jest.spyOn(repositories, 'runDeferredCompaction');
+  jest.spyOn(app.storage, 'open').mockResolvedValue(repositories);
+  await app.launch();
+
+  await changeAppState('background');
+
+  expect(compactionSpy).toHaveBeenCalledTimes(1);
 });
 
 test('a render error shows a recovery screen that leads back to the list', async () => {

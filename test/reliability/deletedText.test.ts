@@ -97,7 +97,22 @@ test('deleting half of a much edited log leaves only the other half', async () =
   );
 });
 
-test('a reset removes all text, also from a log too large to compact', async () => {
+test('the deferred compaction removes what deletes left in a large log', async () => {
+  const trials = await createEditedLog(6000);
+  const keptTrials = trials.filter(trial => trial.sequence % 4 !== 0);
+  for (const trial of trials.filter(({ sequence }) => sequence % 4 === 0)) {
+    await log.trials.deleteTrial(trial.id);
+  }
+  expect(listStoredMarkers().length).toBeGreaterThan(keptTrials.length);
+
+  await log.runDeferredCompaction();
+
+  expect(listStoredMarkers()).toEqual(
+    keptTrials.map(trial => trial.sequence).sort((a, b) => a - b),
+  );
+});
+
+test('a reset removes all text from a large log at once', async () => {
   await createEditedLog(4000);
   await log.prompts.updatePrompt('frz-01', {
     title: 'Marker0;',
