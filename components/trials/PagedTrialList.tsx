@@ -1,14 +1,21 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { FlatList, View, type ListRenderItem } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import {
+  FlatList,
+  useWindowDimensions,
+  View,
+  type ListRenderItem,
+} from 'react-native';
 import type { Trial } from '../../domain/trial';
 import type { TrialPagesQuery } from '../../hooks/useTrialQueries';
 import BottomInset from '../BottomInset';
 import LoadingState from '../states/LoadingState';
 import ReadErrorState from '../states/ReadErrorState';
 
+const TYPICAL_CARD_HEIGHT = 150;
+
 interface PagedTrialListProps {
   query: TrialPagesQuery;
-  /** The list scrolls to its top when this changes. */
+  /** Identifies the filter and search of `query`. */
   criteriaKey: string;
   renderItem: ListRenderItem<Trial>;
   emptyState: ReactNode;
@@ -18,10 +25,15 @@ function getTrialKey(trial: Trial): string {
   return trial.id;
 }
 
+/** Not `gap`: FlatList mounts every row when its window ends between two cells. */
+function ItemSeparator() {
+  return <View className="h-3" />;
+}
+
 /** Lets the last card scroll clear of a floating button. */
 function ListFooter() {
   return (
-    <View className="pt-20">
+    <View className="pt-24">
       <BottomInset />
     </View>
   );
@@ -33,11 +45,14 @@ export default function PagedTrialList({
   renderItem,
   emptyState,
 }: PagedTrialListProps) {
-  const listRef = useRef<FlatList<Trial>>(null);
+  const { height } = useWindowDimensions();
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [criteriaKey]);
+  // New results remount the list, which starts at the top and renders one
+  // screen of cards before the rest of its window.
+  const [listKey, setListKey] = useState(criteriaKey);
+  if (listKey !== criteriaKey && !query.isPlaceholderData) {
+    setListKey(criteriaKey);
+  }
 
   if (query.isError) {
     return <ReadErrorState onRetry={query.refetch} />;
@@ -50,18 +65,20 @@ export default function PagedTrialList({
   }
   return (
     <FlatList
-      ref={listRef}
+      key={listKey}
       testID="trial-list"
       data={query.data}
       keyExtractor={getTrialKey}
       renderItem={renderItem}
       // cancelRefetch would abort the reload that follows a write.
       onEndReached={() => query.fetchNextPage({ cancelRefetch: false })}
-      initialNumToRender={6}
+      onEndReachedThreshold={2}
+      initialNumToRender={Math.ceil(height / TYPICAL_CARD_HEIGHT)}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerClassName="gap-3 px-5 pt-1"
+      contentContainerClassName="px-5 pt-1"
+      ItemSeparatorComponent={ItemSeparator}
       ListFooterComponent={ListFooter}
     />
   );
