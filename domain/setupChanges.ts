@@ -6,10 +6,13 @@ const MAX_QUOTED_LENGTH = 30;
 
 export interface SetupChange {
   key: SetupField['key'];
-  /** The formatted earlier value, or "blank". */
-  previousValue: string;
   /** For example "Temp 200→190 °C". */
   summary: string;
+}
+
+/** Like `field.format`, with a word in place of a blank value. */
+export function formatValue(field: SetupField, setup: TrialSetup): string {
+  return field.format(setup) || 'blank';
 }
 
 function describeChange(
@@ -18,13 +21,12 @@ function describeChange(
   after: TrialSetup,
 ): SetupChange {
   const label = field.shortLabel ?? field.label;
-  const previousValue = field.format(before) || 'blank';
-  const from = field.formatBefore?.(before, after) ?? previousValue;
-  const to = field.format(after) || 'blank';
+  const from =
+    field.formatBefore?.(before, after) ?? formatValue(field, before);
+  const to = formatValue(field, after);
   const isQuotable = Math.max(from.length, to.length) <= MAX_QUOTED_LENGTH;
   return {
     key: field.key,
-    previousValue,
     summary: isQuotable ? `${label} ${from}→${to}` : `${label} changed`,
   };
 }

@@ -1,3 +1,4 @@
+import { formatValue } from '../setupChanges';
 import { SETUP_FIELDS } from '../setupFields';
 import type { TrialSetup } from '../trial';
 import { SETUP_PARSERS, type SetupInput } from './setupInput';
@@ -24,9 +25,10 @@ export function findPreviousValue<Name extends SetupInputName>(
   name: Name,
   value: SetupInput[Name],
 ): string | null {
-  const { format } = SETUP_FIELDS.find(({ key }) => key === getFieldKey(name))!;
+  const field = SETUP_FIELDS.find(({ key }) => key === getFieldKey(name))!;
   const result = SETUP_PARSERS[name](value);
   const isUnchanged =
-    result.isValid && format({ ...parent, ...result.value }) === format(parent);
-  return isUnchanged ? null : format(parent) || 'blank';
+    result.isValid &&
+    field.format({ ...parent, ...result.value }) === field.format(parent);
+  return isUnchanged ? null : formatValue(field, parent);
 }
