@@ -40,6 +40,7 @@ export default {
       borderRadius: { input: '14px', card: '20px', dialog: '28px' },
 
       letterSpacing: { overline: '0.6px' },
+      minWidth: { 'score-label': '62px' },
       minHeight: { button: '52px' },
       maxWidth: { content: '640px', dialog: '400px' },
     },

@@ -31,7 +31,7 @@ const COLORS = {
 };
 
 export type TextColor = keyof typeof COLORS;
-export type TextVariant = keyof typeof VARIANTS;
+type TextVariant = keyof typeof VARIANTS;
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

@@ -30,7 +30,12 @@ export default function FlashMessageHost() {
 }
 
 const styles = StyleSheet.create({
-  message: { ...shadows.floating, borderRadius: 20, marginTop: 4 },
+  message: {
+    ...shadows.floating,
+    borderRadius: 20,
+    marginTop: 4,
+    minHeight: 0,
+  },
   title: {
     fontFamily: fontFamilies['sans-semibold'],
     fontSize: typeScale.body.fontSize,

@@ -21,7 +21,7 @@ export const typeScale = {
   display: { fontSize: 32, lineHeight: 38, maxScale: 1.4 },
   metric: { fontSize: 24, lineHeight: 30, maxScale: 1.5 },
   heading: { fontSize: 20, lineHeight: 26, maxScale: 1.6 },
-  subheading: { fontSize: 17, lineHeight: 22, maxScale: 1.8 },
+  subheading: { fontSize: 17, lineHeight: 22, maxScale: 1.5 },
   button: { fontSize: 16, lineHeight: 22, maxScale: 1.75 },
   body: { fontSize: 15, lineHeight: 21, maxScale: 2 },
   caption: { fontSize: 13, lineHeight: 18, maxScale: 2 },

@@ -72,7 +72,7 @@ export default function DialogContent({
             variant={action.variant}
             isDisabled={action.isDisabled}
             onPress={() => runAction(action)}
-            className="min-w-28 grow"
+            className="min-w-24 grow"
           />
         ))}
       </View>

@@ -20,11 +20,11 @@ export default function ScoreBars({ scores }: ScoreBarsProps) {
             aria-label={`${label} ${score} of 5`}
             className="grow gap-1"
           >
-            <View className="flex-row justify-between gap-1">
+            <View className="flex-row justify-between gap-0.5">
               <AppText
                 variant="caption"
                 color="foreground-muted"
-                className="min-w-16"
+                className="min-w-score-label"
               >
                 {shortLabel}
               </AppText>

@@ -12,7 +12,7 @@ interface TrialTitleProps {
 export default function TrialTitle({ trial, variant }: TrialTitleProps) {
   return (
     <View className="max-w-full flex-row items-center gap-1.5">
-      <AppText variant={variant} numberOfLines={2} className="shrink">
+      <AppText variant={variant} numberOfLines={2} className="min-w-0 shrink">
         {trial.food}
       </AppText>
       {trial.isPreferred && (

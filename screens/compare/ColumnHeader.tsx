@@ -2,13 +2,10 @@ import { Pressable, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import ColumnMark from '../../components/trials/ColumnMark';
-import {
-  describeTrial,
-  STATUS_LABELS,
-} from '../../components/trials/describeTrial';
+import { describeTrial } from '../../components/trials/describeTrial';
+import StatusBadge from '../../components/trials/StatusBadge';
 import TrialTitle from '../../components/trials/TrialTitle';
 import { formatDay } from '../../domain/dates';
-import { joinParts } from '../../domain/formatting';
 import { formatAverageScore } from '../../domain/scores';
 import type { Trial } from '../../domain/trial';
 import { useToday } from '../../hooks/useToday';
@@ -32,16 +29,23 @@ export default function ColumnHeader({ column, trial }: ColumnHeaderProps) {
       onPress={() => navigation.push('TrialDetail', { trialId: trial.id })}
       className="flex-1 active:opacity-70"
     >
-      <Card className="grow justify-between gap-1 p-3">
-        <View className="flex-row flex-wrap items-center gap-x-2">
+      <Card className="grow p-3">
+        <View className="mb-1 min-h-8 flex-row flex-wrap items-center justify-between gap-1">
           <ColumnMark column={column} />
-          <TrialTitle trial={trial} variant="subheading" />
-        </View>
-        <AppText variant="caption" color="foreground-muted">
-          {joinParts(
-            formatDay(trial.createdAt, today),
-            average === null ? STATUS_LABELS.draft : `avg\u00a0${average}`,
+          {average === null ? (
+            <StatusBadge status={trial.status} />
+          ) : (
+            <AppText variant="heading">
+              {average}
+              <AppText variant="caption" color="foreground-muted">
+                {' avg'}
+              </AppText>
+            </AppText>
           )}
+        </View>
+        <TrialTitle trial={trial} variant="subheading" />
+        <AppText variant="caption" color="foreground-muted">
+          {formatDay(trial.createdAt, today)}
         </AppText>
       </Card>
     </Pressable>

@@ -40,7 +40,7 @@ export default function PreheatField({ control, parent }: SetupFieldProps) {
             <NumberBox
               label="Preheat minutes"
               suffix="min"
-              className="w-32"
+              className="max-w-36 grow basis-24"
               value={field.value.minutes}
               onChangeText={minutes =>
                 field.onChange({ ...field.value, minutes })
