@@ -7,6 +7,8 @@ export interface PreviewOptions {
   generatedTrialCount: number | null;
   /** `?fail=open,read,write,stall` */
   failures: FailureSwitches;
+  /** `?schemaVersion=<version>` */
+  schemaVersion: number | null;
   /** `?textScale=<factor>` */
   textScale: number;
   /** `?tablet` */
@@ -16,20 +18,21 @@ export interface PreviewOptions {
 export function parsePreviewOptions(queryString: string): PreviewOptions {
   const parameters = new URLSearchParams(queryString);
   const failingOperations = parameters.get('fail')?.split(',') ?? [];
+  const getNumber = (name: string) =>
+    parameters.has(name) ? Number(parameters.get(name)) : null;
   return {
     sampleName: parameters.has('sample')
       ? parameters.get('sample') || 'kitchen'
       : null,
-    generatedTrialCount: parameters.has('trials')
-      ? Number(parameters.get('trials'))
-      : null,
+    generatedTrialCount: getNumber('trials'),
+    schemaVersion: getNumber('schemaVersion'),
     failures: {
       open: failingOperations.includes('open'),
       read: failingOperations.includes('read'),
       write: failingOperations.includes('write'),
       stall: failingOperations.includes('stall'),
     },
-    textScale: Number(parameters.get('textScale') ?? 1),
+    textScale: getNumber('textScale') ?? 1,
     isTablet: parameters.has('tablet'),
   };
 }

@@ -13,7 +13,7 @@ import { createWebSettingsStore } from './standIns/webSettingsStore';
 
 async function createThrowawayDriver(
   sqlJs: SqlJsStatic,
-  { sampleName, generatedTrialCount }: PreviewOptions,
+  { sampleName, generatedTrialCount, schemaVersion }: PreviewOptions,
 ): Promise<SqlDriver> {
   const driver = createMemoryDriver(sqlJs);
   const { trials } = await createSqlStorage(driver).open();
@@ -24,6 +24,9 @@ async function createThrowawayDriver(
   if (sampleName !== null) {
     await insertSample(sampleName, trials, execute);
   }
+  if (schemaVersion !== null) {
+    await execute(`PRAGMA user_version = ${schemaVersion}`);
+  }
   return driver;
 }
 
@@ -32,7 +35,9 @@ export async function createPreviewServices(
 ): Promise<AppServices> {
   const sqlJs = await initSqlJs({ locateFile: () => sqlWasmUrl });
   const isThrowaway =
-    options.sampleName !== null || options.generatedTrialCount !== null;
+    (options.sampleName ??
+      options.generatedTrialCount ??
+      options.schemaVersion) !== null;
   const driver = isThrowaway
     ? await createThrowawayDriver(sqlJs, options)
     : createIndexedDbDriver(sqlJs);

@@ -1,21 +1,23 @@
 import { expect } from '@playwright/test';
-import { test } from './preview';
+import { test, type Preview } from './preview';
 
-const WINGS = {
-  Food: 'Wings',
-  Temperature: '200',
-  Minutes: '22',
-  Seconds: '00',
-};
+async function saveFirstTrial(preview: Preview): Promise<void> {
+  await preview.press('Custom trial');
+  await preview.fill({
+    Food: 'Wings',
+    Temperature: '200',
+    Minutes: '22',
+    Seconds: '00',
+  });
+  await preview.press('Save as draft');
+}
 
 test('a scored trial is found again after a reload', async ({
   page,
   preview,
 }) => {
   await preview.open();
-  await preview.press('Custom trial');
-  await preview.fill(WINGS);
-  await preview.press('Save as draft');
+  await saveFirstTrial(preview);
   await preview.completeTrial(5, 5, 4);
 
   await page.reload();
@@ -31,9 +33,7 @@ test('clone, change, score, compare, prefer, delete and follow the lineage', asy
   preview,
 }) => {
   await preview.open();
-  await preview.press('Custom trial');
-  await preview.fill(WINGS);
-  await preview.press('Save as draft');
+  await saveFirstTrial(preview);
   await preview.completeTrial(3, 3, 3);
   for (const temperature of ['195', '190']) {
     await preview.press('Clone');
@@ -64,9 +64,7 @@ test('the app works offline and makes no request after it has loaded', async ({
   const requestedUrls: string[] = [];
   context.on('request', request => requestedUrls.push(request.url()));
 
-  await preview.press('Custom trial');
-  await preview.fill(WINGS);
-  await preview.press('Save as draft');
+  await saveFirstTrial(preview);
   await preview.completeTrial(5, 5, 4);
   await preview.press('Clone');
   await preview.fill({ Minutes: '24' });

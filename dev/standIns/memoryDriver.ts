@@ -2,7 +2,7 @@ import type { Database, SqlJsStatic } from 'sql.js';
 import type { SqlDriver } from '../../services/database/connection';
 import { createSqlJsExecutor } from './sqlJsConnection';
 
-export interface MemoryDriver extends SqlDriver {
+interface MemoryDriver extends SqlDriver {
   /** Plays the part of the file: it outlives every connection. */
   database: Database;
 }

@@ -1,7 +1,10 @@
 import path from 'node:path';
 import { test } from '../preview';
-import { SCENES } from './scenes';
+import { EVERYDAY_SCENES } from './everydayScenes';
+import { EXTREME_SCENES } from './extremeScenes';
+import { FAILURE_SCENES } from './failureScenes';
 
+const SCENES = { ...EVERYDAY_SCENES, ...EXTREME_SCENES, ...FAILURE_SCENES };
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screenshots');
 const ANIMATION_TIMEOUT_MS = 600;
 
