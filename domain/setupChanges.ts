@@ -4,7 +4,7 @@ import type { TrialSetup } from './trial';
 /** A change with a longer value is summarized by its label alone. */
 const MAX_QUOTED_LENGTH = 30;
 
-export interface SetupChange {
+interface SetupChange {
   key: SetupField['key'];
   /** For example "Temp 200→190 °C". */
   summary: string;

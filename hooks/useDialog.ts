@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-export interface DialogState<Data> {
+interface DialogState<Data> {
   isVisible: boolean;
   /** Outlives `close`, so that the dialog keeps its text while it fades out. */
   data: Data | undefined;

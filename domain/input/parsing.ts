@@ -18,7 +18,7 @@ export type FieldParsers<Input, Output> = {
   [Name in keyof Input]: (value: Input[Name]) => ParseResult<Partial<Output>>;
 };
 
-export interface ParsedForm<Input, Output> {
+interface ParsedForm<Input, Output> {
   /** The output of the valid fields; complete when `errors` is empty. */
   output: Partial<Output>;
   errors: Partial<Record<keyof Input, string>>;

@@ -20,7 +20,7 @@ interface RecoverableFormOptions<Form extends SnapshotForm, Output> {
   alwaysConfirmsLeave?: boolean;
 }
 
-export interface RecoverableForm<Form extends SnapshotForm, Output> {
+interface RecoverableForm<Form extends SnapshotForm, Output> {
   form: ParsedFormState<SnapshotInputs[Form], Output>;
   leaveGuard: LeaveGuard;
   snapshotOffer: SnapshotOffer;

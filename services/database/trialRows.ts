@@ -6,7 +6,7 @@ type BooleanColumn = 'preheat' | 'isPreferred' | 'hasDeletedParent';
 type TrialRow = Omit<Trial, BooleanColumn> & Record<BooleanColumn, number>;
 
 /** The columns of a Trial. Column names equal the property names. */
-export const TRIAL_COLUMNS = `sequence, id, food, applianceLabel, sourceNote,
+const TRIAL_COLUMNS = `sequence, id, food, applianceLabel, sourceNote,
   temperatureValue, temperatureUnit, durationSec, amount, startingState,
   preheat, preheatMin, basketLoad, midpointAction, midpointNote, status,
   browning, crispness, centerTexture, notes, nextAdjustment, isPreferred,

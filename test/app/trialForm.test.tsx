@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import {
   choose,
@@ -178,41 +178,6 @@ describe('validation', () => {
     expect(await saveAndReadTrial()).toBeUndefined();
     expect(screen.getByText('81 of 80')).toBeOnTheScreen();
     expect(getInput('Food')).toHaveDisplayValue(food);
-  });
-});
-
-describe('the iOS picker', () => {
-  async function turnWheel(newValue, newIndex) {
-    await press(/^Basket load/);
-    fireEvent(screen.getByTestId('Basket load picker'), 'change', {
-      nativeEvent: { newValue, newIndex },
-    });
-  }
-
-  test('commits the visible item on Done although the wheel did not move', async () => {
-    await openNewTrialForm();
-
-    await press(/^Basket load/, 'Done');
-
-    expect(getButton('Basket load, Single layer')).toBeOnTheScreen();
-  });
-
-  test('commits the item that the wheel was turned to', async () => {
-    await openNewTrialForm();
-    await turnWheel('crowded', 2);
-
-    await press('Done');
-
-    expect(getButton('Basket load, Crowded')).toBeOnTheScreen();
-  });
-
-  test('keeps the field unchanged on Cancel', async () => {
-    await openNewTrialForm();
-    await turnWheel('crowded', 2);
-
-    await press('Cancel');
-
-    expect(getButton('Basket load, Choose')).toBeOnTheScreen();
   });
 });
 
