@@ -15,6 +15,8 @@ interface SegmentedControlProps<Value> {
   value: Value | null;
   onChange: (value: Value) => void;
   tone?: keyof typeof SELECTED_STYLES;
+  /** Off by default: on the phone, growing segments widen the whole control. */
+  isFullWidth?: boolean;
 }
 
 export default function SegmentedControl<Value>({
@@ -23,6 +25,7 @@ export default function SegmentedControl<Value>({
   value,
   onChange,
   tone = 'neutral',
+  isFullWidth = false,
 }: SegmentedControlProps<Value>) {
   const selectedStyle = SELECTED_STYLES[tone];
   return (
@@ -39,7 +42,10 @@ export default function SegmentedControl<Value>({
             aria-label={`${label} ${option.label}`}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 min-w-12 grow p-0.5 active:opacity-60"
+            className={clsx(
+              'min-h-11 min-w-12 p-0.5 active:opacity-60',
+              isFullWidth && 'grow',
+            )}
           >
             <View
               className={clsx(

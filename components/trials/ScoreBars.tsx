@@ -18,7 +18,7 @@ export default function ScoreBars({ scores }: ScoreBarsProps) {
             key={key}
             accessible
             aria-label={`${label} ${score} of 5`}
-            className="grow gap-1"
+            className="grow pb-2.5"
           >
             <View className="flex-row justify-between gap-0.5">
               <AppText
@@ -30,7 +30,8 @@ export default function ScoreBars({ scores }: ScoreBarsProps) {
               </AppText>
               <AppText variant="label">{score}</AppText>
             </View>
-            <View className="flex-row gap-0.5">
+            {/* Absolute, so that the label alone sets the width of the column. */}
+            <View className="absolute bottom-0 left-0 right-0 flex-row gap-0.5">
               {SCORE_VALUES.map(value => (
                 <View
                   key={value}

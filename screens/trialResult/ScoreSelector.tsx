@@ -52,6 +52,7 @@ export default function ScoreSelector({
       <SegmentedControl
         label={label}
         tone="primary"
+        isFullWidth
         options={SCORE_OPTIONS}
         value={field.value}
         onChange={selectScore}
