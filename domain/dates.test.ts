@@ -13,7 +13,9 @@ const END_OF_YESTERDAY = new Date(2027, 0, 5, 23, 59);
 const ONE_YEAR_AGO = new Date(2026, 0, 6, 12);
 
 function formatLocalDay(date) {
-  return date.toLocaleDateString([], { month: 'short', day: 'numeric' });
+  return date
+    .toLocaleDateString([], { month: 'short', day: 'numeric' })
+    .replaceAll(' ', '\u00a0');
 }
 
 function formatLocalTime(date) {

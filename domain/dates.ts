@@ -1,3 +1,5 @@
+import { NO_BREAK_SPACE } from './formatting';
+
 // Constructing a formatter is slow, so each one is created once.
 const dayFormat = new Intl.DateTimeFormat(undefined, {
   month: 'short',
@@ -17,11 +19,12 @@ function isSameDay(first: Date, second: Date): boolean {
   return first.toDateString() === second.toDateString();
 }
 
-/** Returns "Jan 6", with the year when it differs from that of `today`. */
+/** Returns an unbreakable "Jan 6", with the year when it differs from that of `today`. */
 export function formatCalendarDate(isoDate: string, today: Date): string {
   const date = new Date(isoDate);
   const isCurrentYear = date.getFullYear() === today.getFullYear();
-  return (isCurrentYear ? dayFormat : dayAndYearFormat).format(date);
+  const formatter = isCurrentYear ? dayFormat : dayAndYearFormat;
+  return formatter.format(date).replaceAll(' ', NO_BREAK_SPACE);
 }
 
 /** Returns "Today" or the calendar date. */

@@ -1,6 +1,6 @@
 import type { Temperature, TrialSetup } from './trial';
 
-const NO_BREAK_SPACE = '\u00a0';
+export const NO_BREAK_SPACE = '\u00a0';
 
 /** Shown in place of a value that was not entered. */
 export const EMPTY_VALUE = '—';
