@@ -40,6 +40,8 @@ function createRenderProject(platform, testConfig) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: '100%',
   testTimeout: 120000,
   projects: [
     { ...sharedConfig, displayName: 'logic', testMatch: ['**/*.test.ts'] },
