@@ -2,14 +2,14 @@ import { expect } from '@playwright/test';
 import { test, type Preview } from './preview';
 
 async function saveFirstTrial(preview: Preview): Promise<void> {
-  await preview.press('Custom trial');
-  await preview.fill({
+  await preview.pressButtons('Custom trial');
+  await preview.fillInputs({
     Food: 'Wings',
     Temperature: '200',
     Minutes: '22',
     Seconds: '00',
   });
-  await preview.press('Save as draft');
+  await preview.pressButtons('Save as draft');
 }
 
 test('a scored trial is found again after a reload', async ({
@@ -21,7 +21,7 @@ test('a scored trial is found again after a reload', async ({
   await preview.completeTrial(5, 5, 4);
 
   await page.reload();
-  await preview.fill({ 'Search food or appliance': 'wing' });
+  await preview.fillInputs({ 'Search food or appliance': 'wing' });
 
   await expect(preview.getCards()).toHaveText([
     /^WingsCompleted.*200\s°C22:00Browning5Crispness5Center4$/,
@@ -36,17 +36,22 @@ test('clone, change, score, compare, prefer, delete and follow the lineage', asy
   await saveFirstTrial(preview);
   await preview.completeTrial(3, 3, 3);
   for (const temperature of ['195', '190']) {
-    await preview.press('Clone');
-    await preview.fill({ Temperature: temperature });
-    await preview.press('Save as draft');
+    await preview.pressButtons('Clone');
+    await preview.fillInputs({ Temperature: temperature });
+    await preview.pressButtons('Save as draft');
     await preview.completeTrial(5, 5, 4);
   }
 
-  await preview.press('Compare with…', /^Wings, 200/);
+  await preview.pressButtons('Compare with…', /^Wings, 200/);
   await expect(preview.getText('−10 °C')).toBeVisible();
-  await preview.press('Back', 'Mark preferred');
+  await preview.pressButtons('Back', 'Mark preferred');
   await expect(preview.getText('Preferred')).toBeVisible();
-  await preview.press('View lineage', /^Wings, 195/, 'Delete', 'Delete trial');
+  await preview.pressButtons(
+    'View lineage',
+    /^Wings, 195/,
+    'Delete',
+    'Delete trial',
+  );
 
   await expect(preview.getText('earlier trial deleted')).toBeVisible();
   await expect(page.getByTestId('lineage-node')).toHaveText([
@@ -66,9 +71,9 @@ test('the app works offline and makes no request after it has loaded', async ({
 
   await saveFirstTrial(preview);
   await preview.completeTrial(5, 5, 4);
-  await preview.press('Clone');
-  await preview.fill({ Minutes: '24' });
-  await preview.press('Save as draft', 'Compare with…', /^Wings/);
+  await preview.pressButtons('Clone');
+  await preview.fillInputs({ Minutes: '24' });
+  await preview.pressButtons('Save as draft', 'Compare with…', /^Wings/);
 
   await expect(preview.getText('+2:00')).toBeVisible();
   expect(requestedUrls).toEqual([]);
@@ -76,11 +81,11 @@ test('the app works offline and makes no request after it has loaded', async ({
 
 test('a form is continued after a reload in mid-entry', async ({ preview }) => {
   await preview.open();
-  await preview.press('Custom trial');
-  await preview.fill({ Food: 'Wings', Temperature: '18' });
+  await preview.pressButtons('Custom trial');
+  await preview.fillInputs({ Food: 'Wings', Temperature: '18' });
 
   await preview.reloadAfterSnapshot();
-  await preview.press('Continue');
+  await preview.pressButtons('Continue');
 
   await expect(preview.getInput('Food')).toHaveValue('Wings');
   await expect(preview.getInput('Temperature')).toHaveValue('18');

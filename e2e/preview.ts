@@ -38,7 +38,7 @@ export class Preview {
   }
 
   /** Presses each named button in turn. */
-  async press(...names: (string | RegExp)[]): Promise<void> {
+  async pressButtons(...names: (string | RegExp)[]): Promise<void> {
     for (const name of names) {
       await this.getButton(name).last().click();
       // A new screen ignores touches during its transition.
@@ -46,17 +46,17 @@ export class Preview {
     }
   }
 
-  async longPress(name: RegExp): Promise<void> {
+  async longPressButton(name: RegExp): Promise<void> {
     await this.getButton(name).click({ delay: LONG_PRESS_MS });
   }
 
-  async choose(...names: string[]): Promise<void> {
+  async selectRadios(...names: string[]): Promise<void> {
     for (const name of names) {
       await this.page.getByRole('radio', { name, exact: true }).click();
     }
   }
 
-  async fill(values: Record<string, string>): Promise<void> {
+  async fillInputs(values: Record<string, string>): Promise<void> {
     for (const [name, value] of Object.entries(values)) {
       await this.getInput(name).fill(value);
     }
@@ -68,13 +68,13 @@ export class Preview {
     crispness: number,
     center: number,
   ): Promise<void> {
-    await this.press('Complete');
-    await this.choose(
+    await this.pressButtons('Complete');
+    await this.selectRadios(
       `Browning ${browning}`,
       `Crispness ${crispness}`,
       `Center texture ${center}`,
     );
-    await this.press('Complete');
+    await this.pressButtons('Complete');
     await this.getButton('Edit result').waitFor();
   }
 

@@ -4,7 +4,7 @@ import { test } from './preview';
 test('a long press picks a card without opening it', async ({ preview }) => {
   await preview.open('sample');
 
-  await preview.longPress(/^Brussels sprouts/);
+  await preview.longPressButton(/^Brussels sprouts/);
 
   await expect(preview.getText('1 of 2 picked')).toBeVisible();
 });
@@ -13,11 +13,11 @@ test('a double tap on Save does not press the button of the next screen', async 
   preview,
 }) => {
   await preview.open('sample');
-  await preview.press('New trial');
-  await preview.fill({ Food: 'Okra', Temperature: '200', Minutes: '12' });
+  await preview.pressButtons('New trial');
+  await preview.fillInputs({ Food: 'Okra', Temperature: '200', Minutes: '12' });
 
   await preview.getButton('Save as draft').dblclick({ delay: 60 });
-  await preview.press('Back');
+  await preview.pressButtons('Back');
 
   await expect(preview.getText(/^13 trials/)).toBeVisible();
 });
@@ -28,11 +28,11 @@ test('an invalid form scrolls to its first invalid field', async ({
 }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await preview.open();
-  await preview.press('Custom trial');
-  await preview.fill({ Food: 'Wings', 'Source note': 'Dry rub' });
+  await preview.pressButtons('Custom trial');
+  await preview.fillInputs({ Food: 'Wings', 'Source note': 'Dry rub' });
   await expect(preview.getInput('Temperature')).not.toBeInViewport();
 
-  await preview.press('Save as draft');
+  await preview.pressButtons('Save as draft');
 
   await expect(preview.getInput('Temperature')).toBeInViewport({ ratio: 1 });
 });
@@ -41,7 +41,7 @@ test('a long lineage opens at the current trial', async ({ preview }) => {
   await preview.open('sample=chain');
   await preview.getCards().nth(4).click();
 
-  await preview.press('View lineage');
+  await preview.pressButtons('View lineage');
 
   await expect(preview.getButton(/^This trial/)).toBeInViewport({ ratio: 1 });
 });
@@ -49,7 +49,7 @@ test('a long lineage opens at the current trial', async ({ preview }) => {
 test('a long lineage scrolls back to its root', async ({ page, preview }) => {
   await preview.open('sample=chain');
   await preview.getCards().first().click();
-  await preview.press('View lineage');
+  await preview.pressButtons('View lineage');
   await preview.getButton(/^This trial/).hover();
 
   await expect(async () => {

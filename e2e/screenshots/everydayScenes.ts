@@ -9,41 +9,41 @@ export const EVERYDAY_SCENES: Record<string, Scene> = {
     query: '',
     run: async (preview, capture) => {
       await capture('list-empty');
-      await preview.press('Custom trial');
+      await preview.pressButtons('Custom trial');
       await capture('form-new');
-      await preview.fill({ Temperature: '400', Seconds: '75' });
-      await preview.press('Save as draft');
+      await preview.fillInputs({ Temperature: '400', Seconds: '75' });
+      await preview.pressButtons('Save as draft');
       await capture('form-errors');
-      await preview.fill({
+      await preview.fillInputs({
         Food: 'Wings',
         Temperature: '200',
         Minutes: '22',
         Seconds: '',
       });
-      await preview.press(/^Starting state/);
+      await preview.pressButtons(/^Starting state/);
       await capture('form-picker');
-      await preview.press('Done');
-      await preview.choose('Preheat Yes');
+      await preview.pressButtons('Done');
+      await preview.selectRadios('Preheat Yes');
       await scrollToEnd(preview);
       await capture('form-end');
-      await preview.press('Back');
+      await preview.pressButtons('Back');
       await capture('dialog-discard');
-      await preview.press('Keep editing');
+      await preview.pressButtons('Keep editing');
       await preview.reloadAfterSnapshot();
       await preview.getButton('Continue').waitFor();
       await capture('list-recovery');
-      await preview.press('Custom trial');
+      await preview.pressButtons('Custom trial');
       await capture('dialog-recovery');
-      await preview.press('Continue', 'Save as draft');
+      await preview.pressButtons('Continue', 'Save as draft');
       await capture('detail-draft');
-      await preview.press('Compare with…');
+      await preview.pressButtons('Compare with…');
       await capture('picker-empty');
-      await preview.press('Back', 'Complete');
-      await preview.choose('Browning 4', 'Crispness 5');
+      await preview.pressButtons('Back', 'Complete');
+      await preview.selectRadios('Browning 4', 'Crispness 5');
       await capture('result-form');
-      await preview.choose('Center texture 4');
+      await preview.selectRadios('Center texture 4');
       await preview.setFailures({ write: true });
-      await preview.press('Complete');
+      await preview.pressButtons('Complete');
       await capture('result-save-failed');
     },
   },
@@ -51,73 +51,78 @@ export const EVERYDAY_SCENES: Record<string, Scene> = {
     query: 'sample',
     run: async (preview, capture) => {
       await capture('list');
-      await preview.longPress(DRAFT_CARD);
-      await preview.press(PREFERRED_CARD);
+      await preview.longPressButton(DRAFT_CARD);
+      await preview.pressButtons(PREFERRED_CARD);
       await capture('list-selection');
-      await preview.press('End selection');
-      await preview.fill({ 'Search food or appliance': 'okra' });
+      await preview.pressButtons('End selection');
+      await preview.fillInputs({ 'Search food or appliance': 'okra' });
       await capture('list-no-match');
-      await preview.press('Clear search', 'New trial');
-      await preview.fill({ Food: 'Fr' });
+      await preview.pressButtons('Clear search', 'New trial');
+      await preview.fillInputs({ Food: 'Fr' });
       await capture('form-suggestions');
     },
   },
   emptyFilter: {
     query: 'sample=siblings',
     run: async (preview, capture) => {
-      await preview.choose('Preferred');
+      await preview.selectRadios('Preferred');
       await capture('list-empty-filter');
     },
   },
   detail: {
     query: 'sample',
     run: async (preview, capture) => {
-      await preview.press(PREFERRED_CARD);
+      await preview.pressButtons(PREFERRED_CARD);
       await capture('detail');
       await scrollToEnd(preview);
       await capture('detail-end');
-      await preview.press('View lineage');
+      await preview.pressButtons('View lineage');
       await capture('lineage');
-      await preview.press('Back', 'Compare with…');
+      await preview.pressButtons('Back', 'Compare with…');
       await capture('picker');
       await preview.getCards().first().click();
       await capture('compare');
       await preview.page.getByRole('checkbox').click();
       await capture('compare-differences');
-      await preview.press('Back', 'Clone');
-      await preview.fill({ Temperature: '190' });
+      await preview.pressButtons('Back', 'Clone');
+      await preview.fillInputs({ Temperature: '190' });
       await capture('form-clone');
-      await preview.press('Back');
+      await preview.pressButtons('Back');
       await capture('dialog-keep-draft');
-      await preview.press('Delete draft', 'Delete');
+      await preview.pressButtons('Delete draft', 'Delete');
       await capture('dialog-delete');
       await preview.setFailures({ write: true });
-      await preview.press('Delete trial');
+      await preview.pressButtons('Delete trial');
       await capture('dialog-failed');
-      await preview.press('Cancel', 'Back', SIBLING_CARD, 'Mark preferred');
+      await preview.pressButtons(
+        'Cancel',
+        'Back',
+        SIBLING_CARD,
+        'Mark preferred',
+      );
       await capture('dialog-replace');
-      await preview.press('Cancel', 'Edit result');
+      await preview.pressButtons('Cancel', 'Edit result');
       await capture('result-edit');
     },
   },
   promptsAndSettings: {
     query: 'sample',
     run: async (preview, capture) => {
-      await preview.press('Prompts', 'Edit Chicken nuggets');
-      await preview.fill({ Hint: 'The big bag from the corner shop' });
+      await preview.pressButtons('Prompts', 'Edit Chicken nuggets');
+      await preview.fillInputs({ Hint: 'The big bag from the corner shop' });
       await capture('prompt-editor');
-      await preview.press('Save');
+      await preview.pressButtons('Save');
       await capture('prompts');
-      await preview.press('Frozen fries');
+      await preview.pressButtons('Frozen fries');
       await capture('form-prompt');
-      await preview.press('Back', 'Back', 'Settings');
+      await preview.pressButtons('Back', 'Back', 'Settings');
       await capture('settings');
-      await preview.press('Restore all prompts');
+      await preview.pressButtons('Restore all prompts');
       await capture('dialog-restore-prompts');
-      await preview.press('Cancel', 'Reset all data');
+      await preview.pressButtons('Cancel', 'Reset all data');
       await capture('dialog-reset-1');
-      await preview.press('Continue');
-      await preview.fill({ 'Type RESET to confirm': 'RES' });
+      await preview.pressButtons('Continue');
+      await preview.fillInputs({ 'Type RESET to confirm': 'RES' });
       await capture('dialog-reset-2');
     },
   },

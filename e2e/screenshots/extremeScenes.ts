@@ -9,7 +9,7 @@ function createLineageScene(sampleName: string, cardIndex: number): Scene {
         await preview.getCards().nth(index).scrollIntoViewIfNeeded();
       }
       await preview.getCards().nth(cardIndex).click();
-      await preview.press('View lineage');
+      await preview.pressButtons('View lineage');
       await capture(`lineage-${sampleName}`);
     },
   };
@@ -20,15 +20,15 @@ export const EXTREME_SCENES: Record<string, Scene> = {
     query: 'sample=long',
     run: async (preview, capture) => {
       await capture('long-list');
-      await preview.press(/3:00:00/);
+      await preview.pressButtons(/3:00:00/);
       await capture('long-detail');
       await scrollToEnd(preview);
       await capture('long-detail-end');
-      await preview.press('View lineage');
+      await preview.pressButtons('View lineage');
       await capture('long-lineage');
-      await preview.press('Back', 'Compare with…', /00:30/);
+      await preview.pressButtons('Back', 'Compare with…', /00:30/);
       await capture('long-compare');
-      await preview.press('Back', 'Back', /00:30/, 'Edit');
+      await preview.pressButtons('Back', 'Back', /00:30/, 'Edit');
       await capture('long-form');
     },
   },

@@ -17,15 +17,19 @@ export const FAILURE_SCENES: Record<string, Scene> = {
       await preview.page.evaluate(
         'Number.prototype.toLocaleString = null; console.error = () => {}; undefined',
       );
-      await preview.press('Settings');
+      await preview.pressButtons('Settings');
       await capture('error-render');
     },
   },
   deletedTrial: {
     query: 'sample',
     run: async (preview, capture) => {
-      await preview.press(/^Wings, 190/, 'Compare with…', /^Wings.*Preferred/);
-      await preview.press(/^Trial B/, 'Delete', 'Delete trial');
+      await preview.pressButtons(
+        /^Wings, 190/,
+        'Compare with…',
+        /^Wings.*Preferred/,
+      );
+      await preview.pressButtons(/^Trial B/, 'Delete', 'Delete trial');
       await capture('list-trial-deleted');
     },
   },

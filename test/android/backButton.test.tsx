@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Modal } from 'react-native';
-import { fill, getButton, longPress, press, queryHeading, waitForIdle } from '../support/interactions';
+import { fillInputs, getButton, longPressButton, pressButtons, queryHeading, waitForIdle } from '../support/interactions';
 import { setUpTestApp } from '../support/testApp';
 
 const app = setUpTestApp();
@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 test('closes a dialog and stays on its screen', async () => {
-  await press(/^Wings/, 'Delete');
+  await pressButtons(/^Wings/, 'Delete');
 
   await pressSystemBack();
 
@@ -27,7 +27,7 @@ test('closes a dialog and stays on its screen', async () => {
 });
 
 test('ends the selection', async () => {
-  await longPress(/^Wings/);
+  await longPressButton(/^Wings/);
 
   await pressSystemBack();
 
@@ -35,7 +35,7 @@ test('ends the selection', async () => {
 });
 
 test('closes the screen', async () => {
-  await press('Settings');
+  await pressButtons('Settings');
 
   await pressSystemBack();
 
@@ -43,8 +43,8 @@ test('closes the screen', async () => {
 });
 
 test('asks before discarding a changed form', async () => {
-  await press('New trial');
-  await fill({ Food: 'Tofu' });
+  await pressButtons('New trial');
+  await fillInputs({ Food: 'Tofu' });
 
   await pressSystemBack();
 
@@ -52,10 +52,10 @@ test('asks before discarding a changed form', async () => {
 });
 
 test('leaves a form that offers a snapshot, and keeps the snapshot', async () => {
-  await press('New trial');
-  await fill({ Food: 'Tofu' });
+  await pressButtons('New trial');
+  await fillInputs({ Food: 'Tofu' });
   await app.relaunch();
-  await press('New trial');
+  await pressButtons('New trial');
 
   await pressSystemBack();
 

@@ -1,6 +1,6 @@
 
 import { act, screen } from '@testing-library/react-native';
-import { getButton, press, queryHeading } from '../support/interactions';
+import { getButton, pressButtons, queryHeading } from '../support/interactions';
 import { setUpTestApp } from '../support/testApp';
 
 const app = setUpTestApp();
@@ -15,14 +15,14 @@ function selectItem(label, position) {
 
 beforeEach(async () => {
   await app.launch();
-  await press('Custom trial');
+  await pressButtons('Custom trial');
 });
 
 test('pressing the row opens the spinner', async () => {
   const picker = screen.UNSAFE_getByProps({ testID: 'Basket load picker' });
 const focusSpy = jest.spyOn(picker.instance, 'focus');
 
-  await press(/^Basket load/);
+  await pressButtons(/^Basket load/);
 
   expect(focusSpy).toHaveBeenCalledTimes(1);
 });
@@ -46,7 +46,7 @@ test('the first option of an unset field can be selected', () => {
 test('an event for the "Choose" item leaves the form unchanged', async () => {
   selectItem('Basket load', 0);
 
-  await press('Back');
+  await pressButtons('Back');
 
   expect(queryHeading('No trials yet')).toBeOnTheScreen();
 });

@@ -1,16 +1,16 @@
 import { onlineManager } from '@tanstack/react-query';
 import { screen, within } from '@testing-library/react-native';
 import {
-  choose,
-  chooseAllScores,
-  fill,
+  selectRadios,
+  selectAllScores,
+  fillInputs,
   fillRequiredFields,
   getButton,
   getInput,
   getRadio,
   listNames,
-  longPress,
-  press,
+  longPressButton,
+  pressButtons,
   queryButton,
   queryHeading,
 } from '../support/interactions';
@@ -24,7 +24,7 @@ test('1. Fresh install shows an empty app', async () => {
   await app.launch();
   expect(screen.getByText('No trials yet')).toBeOnTheScreen();
 
-  await press('Start from a prompt');
+  await pressButtons('Start from a prompt');
 
   expect(screen.getAllByTestId('prompt')).toHaveLength(24);
   for (const category of [
@@ -41,7 +41,7 @@ test('1. Fresh install shows an empty app', async () => {
 test('2. A prompt never fills in numbers', async () => {
   await app.launch();
 
-  await press('Prompts', 'Frozen fries');
+  await pressButtons('Prompts', 'Frozen fries');
 
   expect(getInput('Food')).toHaveDisplayValue('Frozen fries');
   expect(getInput('Temperature')).toHaveDisplayValue('');
@@ -51,15 +51,15 @@ test('2. A prompt never fills in numbers', async () => {
 
 test('3. Out-of-range temperatures are blocked', async () => {
   await app.launch();
-  await press('Custom trial');
+  await pressButtons('Custom trial');
   await fillRequiredFields({ Temperature: '20' });
 
-  await press('Save as draft');
+  await pressButtons('Save as draft');
   expect(screen.getByText('Enter 50 to 300 °C.')).toBeOnTheScreen();
   expect(await app.listTrials()).toEqual([]);
 
-  await fill({ Temperature: '200' });
-  await press('Save as draft');
+  await fillInputs({ Temperature: '200' });
+  await pressButtons('Save as draft');
   expect(screen.getByText('Draft')).toBeOnTheScreen();
   expect(screen.getByText('200 °C')).toBeOnTheScreen();
 });
@@ -67,13 +67,13 @@ test('3. Out-of-range temperatures are blocked', async () => {
 test('4. Completing needs all three scores', async () => {
   await app.addDraft();
   await app.launch();
-  await press(/^Wings/, 'Complete');
+  await pressButtons(/^Wings/, 'Complete');
 
-  await choose('Browning 4', 'Crispness 5');
+  await selectRadios('Browning 4', 'Crispness 5');
   expect(getButton('Complete')).toBeDisabled();
 
-  await choose('Center texture 3');
-  await press('Complete');
+  await selectRadios('Center texture 3');
+  await pressButtons('Complete');
   expect(screen.getByText('Completed')).toBeOnTheScreen();
 });
 
@@ -82,9 +82,9 @@ test('5. Preferred setup is replaced per food', async () => {
   await app.addCompleted({ temperatureValue: 190 });
   await app.launch();
 
-  await press(/^Wings, 190/, 'Mark preferred');
+  await pressButtons(/^Wings, 190/, 'Mark preferred');
   expect(queryHeading('Replace preferred for Wings?')).toBeOnTheScreen();
-  await press('Replace', 'Back');
+  await pressButtons('Replace', 'Back');
 
   const starredCards = listNames('trial-card').filter(name =>
     name.includes('Preferred'),
@@ -96,7 +96,7 @@ test('6. A draft cannot be preferred', async () => {
   await app.addDraft();
   await app.launch();
 
-  await press(/^Wings/);
+  await pressButtons(/^Wings/);
 
   expect(queryHeading('Wings')).toBeOnTheScreen();
   expect(queryButton('Mark preferred')).toBeNull();
@@ -109,12 +109,12 @@ test('7. Cloning copies setup and clears results', async () => {
   );
   await app.launch();
 
-  await press(/^Wings/, 'Clone');
+  await pressButtons(/^Wings/, 'Clone');
   expect(getInput('Temperature')).toHaveDisplayValue('200');
   expect(getRadio('Unit °C')).toBeChecked();
   expect(screen.getByText('A little cooler')).toBeOnTheScreen();
 
-  await press('Save as draft', 'Complete');
+  await pressButtons('Save as draft', 'Complete');
   expect(screen.getAllByText('Not scored')).toHaveLength(3);
   expect(getInput('Notes')).toHaveDisplayValue('');
 });
@@ -124,8 +124,8 @@ test('8. Compare shows differences across units', async () => {
   await app.addDraft({ temperatureValue: 190, durationSec: 870 });
   await app.launch();
 
-  await longPress(/^Wings, 200/);
-  await press(/^Wings, 190/, 'Compare');
+  await longPressButton(/^Wings, 200/);
+  await pressButtons(/^Wings, 190/, 'Compare');
 
   const temperatureRow = screen.getByLabelText(/^Temp:/);
   const durationRow = screen.getByLabelText(/^Duration:/);
@@ -142,8 +142,8 @@ test('9. Lineage survives a deleted middle trial', async () => {
   await app.addClone(middleId, { temperatureValue: 190 });
   await app.launch();
 
-  await press(/^Wings, 195/, 'Delete', 'Delete trial');
-  await press(/^Wings, 190/, 'View lineage');
+  await pressButtons(/^Wings, 195/, 'Delete', 'Delete trial');
+  await pressButtons(/^Wings, 190/, 'View lineage');
 
   expect(listNames('lineage-node')).toEqual([
     expect.stringMatching(/^Wings, 200 °C/),
@@ -154,14 +154,14 @@ test('9. Lineage survives a deleted middle trial', async () => {
 
 test('10. Prompt edits can be restored', async () => {
   await app.launch();
-  await press('Prompts', 'Edit Frozen fries');
-  await fill({ Title: 'Curly fries' });
-  await press('Save');
+  await pressButtons('Prompts', 'Edit Frozen fries');
+  await fillInputs({ Title: 'Curly fries' });
+  await pressButtons('Save');
 
-  await press('Edit Curly fries', 'Restore original');
+  await pressButtons('Edit Curly fries', 'Restore original');
   expect(getInput('Title')).toHaveDisplayValue('Frozen fries');
 
-  await press('Back');
+  await pressButtons('Back');
   expect(getButton('Frozen fries')).toBeOnTheScreen();
 });
 
@@ -172,12 +172,12 @@ test('11. Reset all data empties the app', async () => {
   await app.prompts.updatePrompt('frz-01', { title: 'Curly fries', hint: '' });
   await app.launch();
 
-  await press('Settings', 'Reset all data', 'Continue');
-  await fill({ 'Type RESET to confirm': 'RESET' });
-  await press('Reset');
+  await pressButtons('Settings', 'Reset all data', 'Continue');
+  await fillInputs({ 'Type RESET to confirm': 'RESET' });
+  await pressButtons('Reset');
 
   expect(screen.getByText('No trials yet')).toBeOnTheScreen();
-  await press('Prompts');
+  await pressButtons('Prompts');
   expect(getButton('Frozen fries')).toBeOnTheScreen();
 });
 
@@ -186,11 +186,11 @@ test('12. The app works in airplane mode', async () => {
   await app.addDraft({ food: 'Tofu' });
   await app.launch();
 
-  await press('New trial');
+  await pressButtons('New trial');
   await fillRequiredFields();
-  await press('Save as draft', 'Complete');
-  await chooseAllScores();
-  await press('Complete', 'Compare with…', /^Tofu/);
+  await pressButtons('Save as draft', 'Complete');
+  await selectAllScores();
+  await pressButtons('Complete', 'Compare with…', /^Tofu/);
 
   expect(
     screen.getByLabelText('Food: A Tofu, B Wings, different'),

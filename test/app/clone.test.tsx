@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { choose, fill, listCardFoods, press } from '../support/interactions';
+import {
+  selectRadios,
+  fillInputs,
+  listCardFoods,
+  pressButtons,
+} from '../support/interactions';
 import { setUpTestApp } from '../support/testApp';
 
 const app = setUpTestApp();
@@ -10,7 +15,7 @@ describe('the form of a new clone', () => {
   beforeEach(async () => {
     await app.addCompleted({}, { nextAdjustment: ADJUSTMENT });
     await app.launch();
-    await press(/^Wings/, 'Clone');
+    await pressButtons(/^Wings/, 'Clone');
   });
 
   test('opens after the draft has been written', async () => {
@@ -18,22 +23,22 @@ describe('the form of a new clone', () => {
   });
 
   test('saves to the Detail of the new draft', async () => {
-    await fill({ Temperature: '190' });
+    await fillInputs({ Temperature: '190' });
 
-    await press('Save as draft');
+    await pressButtons('Save as draft');
 
     expect(screen.getByText('190 °C')).toBeOnTheScreen();
     expect(screen.getByRole('link', { name: /^From Wings/ })).toBeOnTheScreen();
   });
 
   test('leads back to the list after saving', async () => {
-    await press('Save as draft', 'Back');
+    await pressButtons('Save as draft', 'Back');
 
     expect(listCardFoods()).toEqual(['Wings', 'Wings']);
   });
 
   test('lists the changes as they are typed', async () => {
-    await fill({ Temperature: '190', Minutes: '14' });
+    await fillInputs({ Temperature: '190', Minutes: '14' });
 
     expect(screen.getByText('2 changes')).toBeOnTheScreen();
     expect(screen.getByText('Temp 200→190 °C')).toBeOnTheScreen();
@@ -43,33 +48,33 @@ describe('the form of a new clone', () => {
   test.each(['190', ''])(
     'shows the earlier temperature when the field holds "%s"',
     async text => {
-      await fill({ Temperature: text });
+      await fillInputs({ Temperature: text });
 
       expect(screen.getByText('was 200 °C')).toBeOnTheScreen();
     },
   );
 
   test('shows the earlier temperature when only the unit differs', async () => {
-    await choose('Unit °F');
+    await selectRadios('Unit °F');
 
     expect(screen.getByText('was 200 °C')).toBeOnTheScreen();
   });
 
   test('shows no earlier value for the same number typed differently', async () => {
-    await fill({ Temperature: '200,0' });
+    await fillInputs({ Temperature: '200,0' });
 
     expect(screen.queryByText(/^was /)).toBeNull();
   });
 
   test('leaves no copy on "Delete draft"', async () => {
-    await press('Back', 'Delete draft');
+    await pressButtons('Back', 'Delete draft');
 
     expect(screen.getByText('No clones yet')).toBeOnTheScreen();
     expect(await app.listTrials()).toHaveLength(1);
   });
 
   test('leaves the copy on "Keep draft"', async () => {
-    await press('Back', 'Keep draft');
+    await pressButtons('Back', 'Keep draft');
 
     expect(screen.getByText('1 clone')).toBeOnTheScreen();
   });
@@ -84,7 +89,7 @@ describe('the adjustment banner', () => {
 
   async function openEditForm() {
     await app.launch();
-    await press(/^Wings, 190/, 'Edit');
+    await pressButtons(/^Wings, 190/, 'Edit');
   }
 
   test('returns when the draft is edited later', async () => {

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
-  fill,
+  fillInputs,
   listCardFoods,
-  press,
+  pressButtons,
   queryHeading,
 } from '../support/interactions';
 import { setUpTestApp } from '../support/testApp';
@@ -17,7 +17,7 @@ describe('the picker', () => {
     await app.addDraft({ food: 'Tofu' });
     await app.launch();
 
-    await press(/^Wings, 190/, 'Compare with…');
+    await pressButtons(/^Wings, 190/, 'Compare with…');
 
     expect(listCardFoods()).toEqual(['Wings', 'wings', 'Tofu']);
   });
@@ -27,9 +27,9 @@ describe('the picker', () => {
       await app.addDraft({ food });
     }
     await app.launch();
-    await press(/^Wings/, 'Compare with…');
+    await pressButtons(/^Wings/, 'Compare with…');
 
-    await fill({ 'Search food or appliance': 'tofu' });
+    await fillInputs({ 'Search food or appliance': 'tofu' });
 
     expect(listCardFoods()).toEqual(['Tofu']);
   });
@@ -37,10 +37,10 @@ describe('the picker', () => {
   test('offers Clone when there is no other trial', async () => {
     await app.addDraft();
     await app.launch();
-    await press(/^Wings/, 'Compare with…');
+    await pressButtons(/^Wings/, 'Compare with…');
     expect(queryHeading('No other trial yet')).toBeOnTheScreen();
 
-    await press('Clone');
+    await pressButtons('Clone');
 
     expect(queryHeading('Next trial')).toBeOnTheScreen();
   });
@@ -57,7 +57,7 @@ describe('a comparison opened from the newer trial', () => {
     await app.addCompleted({ temperatureValue: 200 });
     await app.addDraft({ temperatureValue: 400, temperatureUnit: 'F' });
     await app.launch();
-    await press(/^Wings, 400/, 'Compare with…', /^Wings, 200/);
+    await pressButtons(/^Wings, 400/, 'Compare with…', /^Wings, 200/);
   });
 
   test('puts the older trial in column A', () => {
@@ -84,7 +84,7 @@ describe('a comparison opened from the newer trial', () => {
   });
 
   test('Swap exchanges the columns and the unit of the difference', async () => {
-    await press('Swap');
+    await pressButtons('Swap');
 
     expect(
       screen.getByLabelText('Temp: A 400 °F, B 200 °C, differs by −8 °F'),
@@ -103,16 +103,16 @@ describe('a comparison opened from the newer trial', () => {
   });
 
   test('shows an edit made from a column header', async () => {
-    await press(/^Trial A/, 'Edit');
-    await fill({ Minutes: '10' });
+    await pressButtons(/^Trial A/, 'Edit');
+    await fillInputs({ Minutes: '10' });
 
-    await press('Save', 'Back');
+    await pressButtons('Save', 'Back');
 
     expect(screen.getByText('+2:00')).toBeOnTheScreen();
   });
 
   test('returns to the list when one of its trials is deleted', async () => {
-    await press(/^Trial A/, 'Delete', 'Delete trial');
+    await pressButtons(/^Trial A/, 'Delete', 'Delete trial');
 
     expect(screen.getByText('Trial no longer exists')).toBeOnTheScreen();
     expect(queryHeading('Trials')).toBeOnTheScreen();

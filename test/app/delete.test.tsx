@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { listCardFoods, press, queryHeading } from '../support/interactions';
+import {
+  listCardFoods,
+  pressButtons,
+  queryHeading,
+} from '../support/interactions';
 import { setUpTestApp } from '../support/testApp';
 
 const app = setUpTestApp();
@@ -9,7 +13,7 @@ test('the confirmation says what happens to the clones and the star', async () =
   await app.addClone(trialId, { temperatureValue: 190 });
   await app.launch();
 
-  await press(/^Wings, 200/, 'Delete');
+  await pressButtons(/^Wings, 200/, 'Delete');
 
   expect(
     screen.getByText(/1 clone will stay.*Wings will have no preferred trial/),
@@ -20,7 +24,7 @@ test('Cancel keeps the trial', async () => {
   await app.addDraft();
   await app.launch();
 
-  await press(/^Wings/, 'Delete', 'Cancel');
+  await pressButtons(/^Wings/, 'Delete', 'Cancel');
 
   expect(await app.listTrials()).toHaveLength(1);
 });
@@ -29,7 +33,7 @@ test('deleting the last trial returns to the empty list without a warning', asyn
   await app.addDraft();
   await app.launch();
 
-  await press(/^Wings/, 'Delete', 'Delete trial');
+  await pressButtons(/^Wings/, 'Delete', 'Delete trial');
 
   expect(queryHeading('No trials yet')).toBeOnTheScreen();
   expect(screen.queryByText('Trial no longer exists')).toBeNull();
@@ -39,10 +43,15 @@ test('an earlier screen of the deleted trial returns to the list', async () => {
   const parentId = await app.addDraft();
   await app.addClone(parentId, { temperatureValue: 190 });
   await app.launch();
-  await press(/^Wings, 200/, 'View lineage', /^Wings, 190/, 'View lineage');
-  await press(/^Wings, 200/, 'Delete', 'Delete trial');
+  await pressButtons(
+    /^Wings, 200/,
+    'View lineage',
+    /^Wings, 190/,
+    'View lineage',
+  );
+  await pressButtons(/^Wings, 200/, 'Delete', 'Delete trial');
 
-  await press('Back', 'Back');
+  await pressButtons('Back', 'Back');
 
   expect(screen.getByText('Trial no longer exists')).toBeOnTheScreen();
   expect(listCardFoods()).toEqual(['Wings']);

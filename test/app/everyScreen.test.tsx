@@ -5,7 +5,12 @@ import {
 } from '@testing-library/react-native';
 import { colorScheme } from 'nativewind';
 import { isCompiledClass } from '../support/compiledStyles';
-import { fill, getButton, longPress, press } from '../support/interactions';
+import {
+  fillInputs,
+  getButton,
+  longPressButton,
+  pressButtons,
+} from '../support/interactions';
 import { setUpTestApp } from '../support/testApp';
 
 const app = setUpTestApp();
@@ -82,21 +87,21 @@ describe('with trials', () => {
   test.each(Object.entries(PATHS))(
     '%s has compiled styles and named controls',
     async (_name, path) => {
-      await press(...path);
+      await pressButtons(...path);
 
       expectPhoneReadyScreen();
     },
   );
 
   test('selection has compiled styles and named controls', async () => {
-    await longPress(DRAFT_CARD);
+    await longPressButton(DRAFT_CARD);
 
     expectPhoneReadyScreen();
   });
 
   test('the recovery banner has compiled styles and named controls', async () => {
-    await press('New trial');
-    await fill({ Food: 'Tofu' });
+    await pressButtons('New trial');
+    await fillInputs({ Food: 'Tofu' });
     await app.relaunch();
 
     expectPhoneReadyScreen();

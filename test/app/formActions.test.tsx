@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import {
-  chooseAllScores,
-  fill,
+  selectAllScores,
+  fillInputs,
   fillRequiredFields,
   getButton,
   getInput,
   getRadio,
   listCardFoods,
-  press,
+  pressButtons,
   queryHeading,
   waitForIdle,
 } from '../support/interactions';
@@ -34,25 +34,25 @@ beforeEach(async () => {
 
 describe.each(FORMS)('leaving the $name', ({ path, label }) => {
   test('is immediate when nothing changed', async () => {
-    await press(...path, 'Back');
+    await pressButtons(...path, 'Back');
 
     expect(screen.queryByLabelText(label)).toBeNull();
   });
 
   test('keeps the changes on "Keep editing"', async () => {
-    await press(...path);
-    await fill({ [label]: 'Changed' });
+    await pressButtons(...path);
+    await fillInputs({ [label]: 'Changed' });
 
-    await press('Back', 'Keep editing');
+    await pressButtons('Back', 'Keep editing');
 
     expect(getInput(label)).toHaveDisplayValue('Changed');
   });
 
   test('drops the changes on "Discard"', async () => {
-    await press(...path);
-    await fill({ [label]: 'Changed' });
+    await pressButtons(...path);
+    await fillInputs({ [label]: 'Changed' });
 
-    await press('Back', 'Discard');
+    await pressButtons('Back', 'Discard');
 
     expect(screen.queryByLabelText(label)).toBeNull();
     expect(screen.queryByText('Changed')).toBeNull();
@@ -60,8 +60,8 @@ describe.each(FORMS)('leaving the $name', ({ path, label }) => {
 });
 
 test('the iOS swipe back asks before discarding', async () => {
-  await press('New trial');
-  await fill({ Food: 'Changed' });
+  await pressButtons('New trial');
+  await fillInputs({ Food: 'Changed' });
 
   const [nativeScreen] = screen.UNSAFE_getAllByProps({
     preventNativeDismiss: true,
@@ -87,18 +87,18 @@ describe('repeated taps', () => {
   }
 
   test('on Save create one trial and open one Detail', async () => {
-    await press('New trial');
+    await pressButtons('New trial');
     await fillRequiredFields({ Food: 'Salmon' });
 
     await tapRepeatedly('Save as draft');
-    await press('Back');
+    await pressButtons('Back');
 
     expect(listCardFoods()).toEqual(['Salmon', 'Tofu', 'Wings']);
   });
 
   test('on Complete go back one screen', async () => {
-    await press(/^Tofu/, 'Complete');
-    await chooseAllScores();
+    await pressButtons(/^Tofu/, 'Complete');
+    await selectAllScores();
 
     await tapRepeatedly('Complete');
 
@@ -106,7 +106,7 @@ describe('repeated taps', () => {
   });
 
   test('on Clone create one draft', async () => {
-    await press(/^Wings/);
+    await pressButtons(/^Wings/);
 
     await tapRepeatedly('Clone');
 
@@ -114,8 +114,8 @@ describe('repeated taps', () => {
   });
 
   test('on Delete go back one screen', async () => {
-    await press(/^Wings/, 'Clone', 'Save as draft', 'View lineage');
-    await press(/^Wings,/, 'Delete');
+    await pressButtons(/^Wings/, 'Clone', 'Save as draft', 'View lineage');
+    await pressButtons(/^Wings,/, 'Delete');
 
     await tapRepeatedly('Delete trial');
 
@@ -123,12 +123,12 @@ describe('repeated taps', () => {
   });
 
   test('do not reach the button that the next screen has in the same position', async () => {
-    await press(/^Tofu/, 'Complete');
-    await chooseAllScores();
+    await pressButtons(/^Tofu/, 'Complete');
+    await selectAllScores();
     fireEvent.press(getButton('Complete'));
     await act(() => jest.advanceTimersByTimeAsync(50));
 
-    await press('Clone');
+    await pressButtons('Clone');
 
     expect(await app.listTrials()).toHaveLength(2);
   });
@@ -136,10 +136,10 @@ describe('repeated taps', () => {
 
 describe('a failed write', () => {
   async function failToSaveNewTrial() {
-    await press('New trial');
+    await pressButtons('New trial');
     await fillRequiredFields({ Food: 'Salmon' });
     app.failures.write = true;
-    await press('Save as draft');
+    await pressButtons('Save as draft');
   }
 
   test('shows the message and keeps the form', async () => {
@@ -161,7 +161,7 @@ describe('a failed write', () => {
     await failToSaveNewTrial();
     app.failures.write = false;
 
-    await press('Save as draft', 'Back');
+    await pressButtons('Save as draft', 'Back');
 
     expect(listCardFoods()).toEqual(['Salmon', 'Tofu', 'Wings']);
   });
@@ -169,17 +169,17 @@ describe('a failed write', () => {
   test('does not trap the cook in the form', async () => {
     await failToSaveNewTrial();
 
-    await press('Back', 'Discard');
+    await pressButtons('Back', 'Discard');
 
     expect(queryHeading('Trials')).toBeOnTheScreen();
   });
 
   test('keeps the chosen scores', async () => {
-    await press(/^Tofu/, 'Complete');
-    await chooseAllScores();
+    await pressButtons(/^Tofu/, 'Complete');
+    await selectAllScores();
     app.failures.write = true;
 
-    await press('Complete');
+    await pressButtons('Complete');
 
     expect(screen.getByText(SAVE_FAILED)).toBeOnTheScreen();
     expect(getRadio('Browning 5')).toBeChecked();
@@ -189,10 +189,10 @@ describe('a failed write', () => {
     'from "%s" shows a message and changes nothing',
     async name => {
       const trialsBefore = await app.listTrials();
-      await press(/^Wings/);
+      await pressButtons(/^Wings/);
       app.failures.write = true;
 
-      await press(name);
+      await pressButtons(name);
 
       expect(screen.getByText(/nothing was changed/)).toBeOnTheScreen();
       expect(await app.listTrials()).toEqual(trialsBefore);
@@ -200,10 +200,10 @@ describe('a failed write', () => {
   );
 
   test('from a dialog shows its error inside the dialog', async () => {
-    await press(/^Wings/, 'Delete');
+    await pressButtons(/^Wings/, 'Delete');
     app.failures.write = true;
 
-    await press('Delete trial');
+    await pressButtons('Delete trial');
 
     expect(
       screen.getByRole('alert', { name: /nothing was changed/ }),

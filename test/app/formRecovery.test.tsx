@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   changeAppState,
-  chooseAllScores,
-  fill,
+  selectAllScores,
+  fillInputs,
   fillRequiredFields,
   getInput,
   getRadio,
-  press,
+  pressButtons,
   queryButton,
   queryHeading,
 } from '../support/interactions';
@@ -16,8 +16,8 @@ const app = setUpTestApp();
 
 async function startNewTrial() {
   await app.launch();
-  await press('Custom trial');
-  await fill({ Food: 'Wings', Temperature: '18' });
+  await pressButtons('Custom trial');
+  await fillInputs({ Food: 'Wings', Temperature: '18' });
 }
 
 describe('after the app ended with a new trial unsaved', () => {
@@ -31,40 +31,40 @@ describe('after the app ended with a new trial unsaved', () => {
   });
 
   test('Continue on the list restores the input as typed', async () => {
-    await press('Continue');
+    await pressButtons('Continue');
 
     expect(getInput('Food')).toHaveDisplayValue('Wings');
     expect(getInput('Temperature')).toHaveDisplayValue('18');
   });
 
   test('the restored form asks before it is left', async () => {
-    await press('Continue', 'Back');
+    await pressButtons('Continue', 'Back');
 
     expect(queryHeading('Discard changes?')).toBeOnTheScreen();
   });
 
   test('Discard on the list deletes the snapshot', async () => {
-    await press('Discard');
+    await pressButtons('Discard');
 
     expect(queryButton('Continue')).toBeNull();
     expect(await app.snapshots.findNewestSnapshot()).toBeNull();
   });
 
   test('opening the form offers to continue', async () => {
-    await press('Custom trial', 'Continue');
+    await pressButtons('Custom trial', 'Continue');
 
     expect(getInput('Food')).toHaveDisplayValue('Wings');
   });
 
   test('opening the form offers to start blank', async () => {
-    await press('Custom trial', 'Discard');
+    await pressButtons('Custom trial', 'Discard');
 
     expect(getInput('Food')).toHaveDisplayValue('');
     expect(await app.snapshots.findNewestSnapshot()).toBeNull();
   });
 
   test('an unanswered offer survives another end of the app', async () => {
-    await press('Custom trial');
+    await pressButtons('Custom trial');
     await changeAppState('background');
 
     await app.relaunch();
@@ -73,19 +73,19 @@ describe('after the app ended with a new trial unsaved', () => {
   });
 
   test('undoing the restored input removes the banner', async () => {
-    await press('Continue');
-    await fill({ Food: '', Temperature: '' });
+    await pressButtons('Continue');
+    await fillInputs({ Food: '', Temperature: '' });
 
-    await press('Back');
+    await pressButtons('Back');
 
     expect(queryButton('Continue')).toBeNull();
   });
 
   test('saving the restored form removes the banner', async () => {
-    await press('Continue');
+    await pressButtons('Continue');
     await fillRequiredFields();
 
-    await press('Save as draft', 'Back');
+    await pressButtons('Save as draft', 'Back');
 
     expect(queryButton('Continue')).toBeNull();
   });
@@ -108,7 +108,7 @@ describe('the snapshot', () => {
     await fillRequiredFields();
     await act(async () => fireEvent.changeText(getInput('Amount'), '500 g'));
 
-    await press('Save as draft');
+    await pressButtons('Save as draft');
 
     expect(await app.snapshots.findNewestSnapshot()).toBeNull();
   });
@@ -116,7 +116,7 @@ describe('the snapshot', () => {
   test('is deleted when the changes are discarded', async () => {
     await startNewTrial();
 
-    await press('Back', 'Discard');
+    await pressButtons('Back', 'Discard');
 
     expect(await app.snapshots.findNewestSnapshot()).toBeNull();
   });
@@ -124,7 +124,7 @@ describe('the snapshot', () => {
   test('is deleted when the changes are undone', async () => {
     await startNewTrial();
 
-    await fill({ Food: '', Temperature: '' });
+    await fillInputs({ Food: '', Temperature: '' });
 
     expect(await app.snapshots.findNewestSnapshot()).toBeNull();
   });
@@ -134,7 +134,7 @@ describe('the snapshot', () => {
     await act(async () => fireEvent.changeText(getInput('Food'), ''));
     await act(async () => fireEvent.changeText(getInput('Temperature'), ''));
 
-    await press('Back');
+    await pressButtons('Back');
 
     expect(await app.snapshots.findNewestSnapshot()).toBeNull();
   });
@@ -150,11 +150,11 @@ describe('the snapshot', () => {
 
   test('keeps the prompt that the trial was started from', async () => {
     await app.launch();
-    await press('Prompts', 'Frozen fries');
-    await fill({ Temperature: '200', Minutes: '12' });
+    await pressButtons('Prompts', 'Frozen fries');
+    await fillInputs({ Temperature: '200', Minutes: '12' });
     await app.relaunch();
 
-    await press('Custom trial', 'Continue', 'Save as draft');
+    await pressButtons('Custom trial', 'Continue', 'Save as draft');
 
     expect(await app.listTrials()).toMatchObject([
       { food: 'Frozen fries', promptId: 'frz-01' },
@@ -166,29 +166,29 @@ describe('forms of a stored trial', () => {
   beforeEach(async () => {
     await app.addDraft();
     await app.launch();
-    await press(/^Wings/, 'Complete');
-    await chooseAllScores();
+    await pressButtons(/^Wings/, 'Complete');
+    await selectAllScores();
     await app.relaunch();
   });
 
   test('a continued Complete form saves to the Detail of its trial', async () => {
-    await press('Continue', 'Complete');
+    await pressButtons('Continue', 'Complete');
 
     expect(screen.getByText('4.7')).toBeOnTheScreen();
   });
 
   test('a new trial does not overwrite the snapshot of another form', async () => {
-    await press('New trial');
-    await fill({ Food: 'Tofu' });
+    await pressButtons('New trial');
+    await fillInputs({ Food: 'Tofu' });
     await app.relaunch();
 
-    await press('Discard', 'Continue');
+    await pressButtons('Discard', 'Continue');
 
     expect(getRadio('Browning 5')).toBeChecked();
   });
 
   test('deleting the trial removes its banner', async () => {
-    await press(/^Wings/, 'Delete', 'Delete trial');
+    await pressButtons(/^Wings/, 'Delete', 'Delete trial');
 
     expect(queryButton('Continue')).toBeNull();
   });

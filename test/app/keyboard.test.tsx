@@ -3,7 +3,7 @@ import {
   KeyboardController,
   useKeyboardState,
 } from 'react-native-keyboard-controller';
-import { getInput, press, queryButton } from '../support/interactions';
+import { getInput, pressButtons, queryButton } from '../support/interactions';
 import { setUpTestApp } from '../support/testApp';
 
 const app = setUpTestApp();
@@ -13,7 +13,7 @@ async function openForm({ isKeyboardVisible }) {
     .mocked(useKeyboardState)
     .mockImplementation(select => select({ isVisible: isKeyboardVisible }));
   await app.launch();
-  await press('Custom trial');
+  await pressButtons('Custom trial');
 }
 
 test.each([
@@ -22,7 +22,7 @@ test.each([
 ])('"%s" moves the focus', async (name, direction) => {
   await openForm({ isKeyboardVisible: true });
 
-  await press(name);
+  await pressButtons(name);
 
   expect(KeyboardController.setFocusTo).toHaveBeenCalledWith(direction);
 });
@@ -30,7 +30,7 @@ test.each([
 test('"Hide keyboard" dismisses the keyboard', async () => {
   await openForm({ isKeyboardVisible: true });
 
-  await press('Hide keyboard');
+  await pressButtons('Hide keyboard');
 
   expect(KeyboardController.dismiss).toHaveBeenCalled();
 });

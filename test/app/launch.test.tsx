@@ -3,12 +3,12 @@ import initSqlJs from 'sql.js';
 import * as trialOverviewModule from '../../screens/trialDetail/TrialOverview';
 import {
   changeAppState,
-  choose,
-  fill,
+  selectRadios,
+  fillInputs,
   getButton,
   getRadio,
   listCardFoods,
-  press,
+  pressButtons,
   queryHeading,
 } from '../support/interactions';
 import { setUpTestApp } from '../support/testApp';
@@ -54,7 +54,7 @@ describe('the storage error screen', () => {
     await app.launch();
     app.failures.open = false;
 
-    await press('Retry');
+    await pressButtons('Retry');
 
     expect(listCardFoods()).toEqual(['Wings']);
   });
@@ -63,7 +63,7 @@ describe('the storage error screen', () => {
     app.failures.open = true;
     await app.launch();
 
-    await press('Retry');
+    await pressButtons('Retry');
 
     expect(queryHeading(OPEN_FAILED)).toBeOnTheScreen();
   });
@@ -90,7 +90,7 @@ describe('the storage error screen', () => {
     app.failures.open = true;
     await app.launch();
 
-    await press('Reset all data', 'Continue', 'Reset');
+    await pressButtons('Reset all data', 'Continue', 'Reset');
 
     expect(await app.listTrials()).toHaveLength(1);
   });
@@ -99,9 +99,9 @@ describe('the storage error screen', () => {
     await corruptDatabaseFile();
     await app.launch();
 
-    await press('Reset all data', 'Continue');
-    await fill({ 'Type RESET to confirm': 'reset' });
-    await press('Reset');
+    await pressButtons('Reset all data', 'Continue');
+    await fillInputs({ 'Type RESET to confirm': 'reset' });
+    await pressButtons('Reset');
 
     expect(queryHeading('No trials yet')).toBeOnTheScreen();
   });
@@ -123,7 +123,7 @@ describe('the settings store', () => {
     });
     await app.launch();
 
-    await press('Custom trial');
+    await pressButtons('Custom trial');
 
     expect(getRadio('Unit °C')).toBeChecked();
   });
@@ -138,7 +138,7 @@ describe('a failed read', () => {
     expect(queryHeading(READ_FAILED)).toBeOnTheScreen();
     app.failures.read = false;
 
-    await press('Retry');
+    await pressButtons('Retry');
 
     expect(listCardFoods()).toEqual(['Wings']);
   });
@@ -147,7 +147,7 @@ describe('a failed read', () => {
     await app.launch();
     app.failures.read = true;
 
-    await choose('Preferred');
+    await selectRadios('Preferred');
 
     expect(queryHeading(READ_FAILED)).toBeOnTheScreen();
   });
@@ -155,10 +155,10 @@ describe('a failed read', () => {
   test('of a trial shows Retry instead of "Trial no longer exists"', async () => {
     await app.launch();
     app.failures.read = true;
-    await press(/^Wings/);
+    await pressButtons(/^Wings/);
     app.failures.read = false;
 
-    await press('Retry');
+    await pressButtons('Retry');
 
     expect(screen.getByText('Original trial')).toBeOnTheScreen();
   });
@@ -167,7 +167,7 @@ describe('a failed read', () => {
     app.failures.read = true;
     await app.launch();
 
-    await press('Settings');
+    await pressButtons('Settings');
 
     expect(getButton('Reset all data')).toBeOnTheScreen();
   });
@@ -192,13 +192,13 @@ test('a render error shows a recovery screen that leads back to the list', async
     });
   await app.addDraft();
   await app.launch();
-  await press(/^Wings/);
+  await pressButtons(/^Wings/);
   renderSpy.mockRestore();
   // React logs the error that the boundary caught.
   jest.mocked(console.error).mockClear();
   expect(queryHeading('Something went wrong')).toBeOnTheScreen();
 
-  await press('Back to trials');
+  await pressButtons('Back to trials');
 
   expect(listCardFoods()).toEqual(['Wings']);
 });

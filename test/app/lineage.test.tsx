@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import {
   getButton,
   listNames,
-  press,
+  pressButtons,
   waitForIdle,
 } from '../support/interactions';
 import { setUpTestApp } from '../support/testApp';
@@ -23,7 +23,7 @@ describe('the strip on Detail', () => {
   test('links to the parent', async () => {
     await addChain();
     await app.launch();
-    await press(/^Wings, 190/);
+    await pressButtons(/^Wings, 190/);
 
     fireEvent.press(screen.getByRole('link', { name: /^From Wings/ }));
     await waitForIdle();
@@ -36,7 +36,7 @@ describe('the strip on Detail', () => {
     await app.addClone(rootId, { temperatureValue: 210 });
     await app.launch();
 
-    await press(/^Wings, 200/);
+    await pressButtons(/^Wings, 200/);
 
     expect(screen.getByText('2 clones')).toBeOnTheScreen();
   });
@@ -46,7 +46,7 @@ describe('the strip on Detail', () => {
     await app.trials.deleteTrial(rootId);
     await app.launch();
 
-    await press(/^Wings, 190/);
+    await pressButtons(/^Wings, 190/);
 
     expect(screen.getByText('earlier trial deleted')).toBeOnTheScreen();
   });
@@ -57,7 +57,7 @@ describe('the tree', () => {
     const { middleId } = await addChain();
     await app.addClone(middleId);
     await app.launch();
-    await press(/^Wings, 180/, 'View lineage');
+    await pressButtons(/^Wings, 180/, 'View lineage');
   });
 
   test('marks the current trial in words', () => {
@@ -80,13 +80,13 @@ describe('the tree', () => {
   });
 
   test('opens the Detail of a tapped node', async () => {
-    await press(/^Wings, 200/);
+    await pressButtons(/^Wings, 200/);
 
     expect(screen.getByText('Original trial')).toBeOnTheScreen();
   });
 
   test('updates when another member is deleted', async () => {
-    await press(/^Wings, 200/, 'Delete', 'Delete trial');
+    await pressButtons(/^Wings, 200/, 'Delete', 'Delete trial');
 
     expect(listNames('lineage-node')).toHaveLength(3);
   });
@@ -100,7 +100,7 @@ test('a long lineage mounts the current trial and only the rows near it', async 
   await app.addClone(trialId, { temperatureValue: 180 });
   await app.launch();
 
-  await press(/^Wings, 180/, 'View lineage');
+  await pressButtons(/^Wings, 180/, 'View lineage');
 
   expect(getButton(/^This trial/)).toBeOnTheScreen();
   expect(listNames('lineage-node').length).toBeLessThan(30);

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fill, getButton, press } from '../support/interactions';
+import { fillInputs, getButton, pressButtons } from '../support/interactions';
 import { setUpTestApp } from '../support/testApp';
 
 const app = setUpTestApp();
@@ -9,7 +9,7 @@ describe('on Detail', () => {
     await app.addCompleted();
     await app.launch();
 
-    await press(/^Wings/, 'Mark preferred');
+    await pressButtons(/^Wings/, 'Mark preferred');
 
     expect(screen.getByText('Preferred')).toBeOnTheScreen();
   });
@@ -18,7 +18,7 @@ describe('on Detail', () => {
     await app.addPreferred();
     await app.launch();
 
-    await press(/^Wings/, 'Unmark preferred');
+    await pressButtons(/^Wings/, 'Unmark preferred');
 
     expect(screen.queryByText('Preferred')).toBeNull();
   });
@@ -34,7 +34,7 @@ describe('the replace dialog', () => {
     });
     await app.addCompleted({ food: 'WINGS' });
     await app.launch();
-    await press(/^WINGS/, 'Mark preferred');
+    await pressButtons(/^WINGS/, 'Mark preferred');
   });
 
   test('names the trial that loses the star', () => {
@@ -44,13 +44,13 @@ describe('the replace dialog', () => {
   });
 
   test('leaves the star where it is on Cancel', async () => {
-    await press('Cancel');
+    await pressButtons('Cancel');
 
     expect((await app.getTrial(currentId)).isPreferred).toBe(true);
   });
 
   test('plays a haptic tick on Replace', async () => {
-    await press('Replace');
+    await pressButtons('Replace');
 
     expect(app.haptics.playTick).toHaveBeenCalledTimes(1);
   });
@@ -61,15 +61,15 @@ describe('changing the food of a preferred trial', () => {
   let tofuId;
 
   async function renameTofu(food) {
-    await fill({ Food: food });
-    await press('Save');
+    await fillInputs({ Food: food });
+    await pressButtons('Save');
   }
 
   beforeEach(async () => {
     wingsId = await app.addPreferred({ food: 'Wings' });
     tofuId = await app.addPreferred({ food: 'Tofu' });
     await app.launch();
-    await press(/^Tofu/, 'Edit');
+    await pressButtons(/^Tofu/, 'Edit');
   });
 
   test.each(['Tempeh', 'TOFU'])(
@@ -87,7 +87,7 @@ describe('changing the food of a preferred trial', () => {
   test('takes the star of the new food on Replace', async () => {
     await renameTofu('Wings');
 
-    await press('Replace');
+    await pressButtons('Replace');
 
     expect(getButton('Unmark preferred')).toBeOnTheScreen();
     expect((await app.getTrial(wingsId)).isPreferred).toBe(false);
@@ -96,7 +96,7 @@ describe('changing the food of a preferred trial', () => {
   test('saves the edit and unmarks this trial on "Keep current"', async () => {
     await renameTofu('Wings');
 
-    await press('Keep current');
+    await pressButtons('Keep current');
 
     expect(await app.getTrial(tofuId)).toMatchObject({
       food: 'Wings',
@@ -109,7 +109,7 @@ describe('changing the food of a preferred trial', () => {
     await renameTofu('Wings');
     app.failures.write = true;
 
-    await press('Replace');
+    await pressButtons('Replace');
 
     expect(
       screen.getByRole('alert', { name: /your entry is still here/ }),

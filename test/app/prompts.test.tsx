@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import {
-  fill,
+  fillInputs,
   getButton,
   getInput,
   listCardFoods,
-  press,
+  pressButtons,
 } from '../support/interactions';
 import { setUpTestApp } from '../support/testApp';
 
@@ -12,12 +12,12 @@ const app = setUpTestApp();
 
 beforeEach(async () => {
   await app.launch();
-  await press('Prompts');
+  await pressButtons('Prompts');
 });
 
 describe('starting from a prompt', () => {
   test('puts the hint in the source note, directly under the food', async () => {
-    await press('Frozen fries');
+    await pressButtons('Frozen fries');
 
     expect(screen.getAllByPlaceholderText(/./).slice(0, 2)).toEqual([
       getInput('Food'),
@@ -29,37 +29,37 @@ describe('starting from a prompt', () => {
   });
 
   test('chooses no starting state, even for a frozen food', async () => {
-    await press('Frozen fries');
+    await pressButtons('Frozen fries');
 
     expect(getButton('Starting state, Choose')).toBeOnTheScreen();
   });
 
   test('stores the ID of the prompt', async () => {
-    await press('Frozen fries');
-    await fill({ Temperature: '200', Minutes: '12' });
+    await pressButtons('Frozen fries');
+    await fillInputs({ Temperature: '200', Minutes: '12' });
 
-    await press('Save as draft');
+    await pressButtons('Save as draft');
 
     expect(await app.listTrials()).toMatchObject([{ promptId: 'frz-01' }]);
   });
 
   test('leads back to the list after saving', async () => {
-    await press('Frozen fries');
-    await fill({ Temperature: '200', Minutes: '12' });
+    await pressButtons('Frozen fries');
+    await fillInputs({ Temperature: '200', Minutes: '12' });
 
-    await press('Save as draft', 'Back');
+    await pressButtons('Save as draft', 'Back');
 
     expect(listCardFoods()).toEqual(['Frozen fries']);
   });
 });
 
 describe('the editor', () => {
-  beforeEach(() => press('Edit Wings'));
+  beforeEach(() => pressButtons('Edit Wings'));
 
   test('saves text that the next trial starts from', async () => {
-    await fill({ Title: ' Hot wings ', Hint: 'Which sauce' });
+    await fillInputs({ Title: ' Hot wings ', Hint: 'Which sauce' });
 
-    await press('Save', 'Hot wings, edited');
+    await pressButtons('Save', 'Hot wings, edited');
 
     expect(getInput('Food')).toHaveDisplayValue('Hot wings');
     expect(getInput('Source note')).toHaveDisplayValue('Which sauce');
@@ -70,18 +70,18 @@ describe('the editor', () => {
     ['Title', 'x'.repeat(61), /60 characters/],
     ['Hint', 'x'.repeat(201), /200 characters/],
   ])('rejects an invalid %s (case %#)', async (label, text, name) => {
-    await fill({ [label]: text });
+    await fillInputs({ [label]: text });
 
-    await press('Save');
+    await pressButtons('Save');
 
     expect(screen.getByRole('alert', { name })).toBeOnTheScreen();
   });
 
   test('keeps the text after a failed write', async () => {
-    await fill({ Title: 'Hot wings' });
+    await fillInputs({ Title: 'Hot wings' });
     app.failures.write = true;
 
-    await press('Save');
+    await pressButtons('Save');
 
     expect(screen.getByText(/your entry is still here/)).toBeOnTheScreen();
     expect(getInput('Title')).toHaveDisplayValue('Hot wings');

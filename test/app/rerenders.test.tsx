@@ -1,7 +1,11 @@
 import * as textBoxModule from '../../components/TextBox';
 import * as trialCardModule from '../../components/trials/TrialCard';
 import * as pickerRowModule from '../../screens/trialForm/picker/PickerRow';
-import { fill, longPress, press } from '../support/interactions';
+import {
+  fillInputs,
+  longPressButton,
+  pressButtons,
+} from '../support/interactions';
 import { setUpTestApp } from '../support/testApp';
 
 const app = setUpTestApp();
@@ -13,7 +17,7 @@ const trialCardSpy = jest.spyOn(trialCardModule, 'default');
 async function listFieldsRenderedByTyping(values) {
   textBoxSpy.mockClear();
   pickerRowSpy.mockClear();
-  await fill(values);
+  await fillInputs(values);
   const calls = [...textBoxSpy.mock.calls, ...pickerRowSpy.mock.calls];
   return [...new Set(calls.map(([props]) => props.label))];
 }
@@ -37,7 +41,7 @@ test.each([
 ])(
   'a keystroke in the form of $form re-renders no other field',
   async ({ path, label }) => {
-    await press(...path);
+    await pressButtons(...path);
 
     expect(await listFieldsRenderedByTyping({ [label]: '1' })).toEqual([label]);
   },
@@ -46,7 +50,7 @@ test.each([
 test('picking a card re-renders no unpicked card', async () => {
   trialCardSpy.mockClear();
 
-  await longPress(/^Wings/);
+  await longPressButton(/^Wings/);
 
   expect(trialCardSpy.mock.calls.map(([props]) => props.trial.food)).toEqual([
     'Wings',

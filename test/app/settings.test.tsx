@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { version } from '../../package.json';
 import { useTrialListStore } from '../../stores/trialListStore';
 import {
-  choose,
-  fill,
+  selectRadios,
+  fillInputs,
   getRadio,
-  press,
+  pressButtons,
   queryHeading,
 } from '../support/interactions';
 import { setUpTestApp } from '../support/testApp';
@@ -15,9 +15,9 @@ const app = setUpTestApp();
 const RESET_INPUT = 'Type RESET to confirm';
 
 async function resetAllData() {
-  await press('Reset all data', 'Continue');
-  await fill({ [RESET_INPUT]: 'RESET' });
-  await press('Reset');
+  await pressButtons('Reset all data', 'Continue');
+  await fillInputs({ [RESET_INPUT]: 'RESET' });
+  await pressButtons('Reset');
 }
 
 function failSettingsWrites() {
@@ -33,38 +33,38 @@ beforeEach(async () => {
 });
 
 test('the default unit applies to a new trial after a relaunch', async () => {
-  await press('Settings');
-  await choose('Default unit °F');
+  await pressButtons('Settings');
+  await selectRadios('Default unit °F');
 
   await app.relaunch();
-  await press('New trial');
+  await pressButtons('New trial');
 
   expect(getRadio('Unit °F')).toBeChecked();
 });
 
 test('a failed write of the default unit shows a message and keeps the unit', async () => {
-  await press('Settings');
+  await pressButtons('Settings');
   failSettingsWrites();
 
-  await choose('Default unit °F');
+  await selectRadios('Default unit °F');
 
   expect(screen.getByText(/nothing was changed/)).toBeOnTheScreen();
   expect(getRadio('Default unit °C')).toBeChecked();
 });
 
 test('"Restore all prompts" restores them after a confirmation', async () => {
-  await press('Settings', 'Restore all prompts');
+  await pressButtons('Settings', 'Restore all prompts');
   expect(await app.prompts.listPrompts()).toContainEqual(
     expect.objectContaining({ isEdited: true }),
   );
 
-  await press('Restore');
+  await pressButtons('Restore');
 
   expect(screen.getByText('No prompts edited')).toBeOnTheScreen();
 });
 
 test('About has the disclaimer, the privacy text and the version', async () => {
-  await press('Settings');
+  await pressButtons('Settings');
 
   expect(
     screen.getByText('Personal notes, not safety advice'),
@@ -81,9 +81,9 @@ describe('reset', () => {
     ['RES', false],
     [' reset ', true],
   ])('with "%s" typed, enabled is %s', async (text, isEnabled) => {
-    await press('Settings', 'Reset all data', 'Continue');
+    await pressButtons('Settings', 'Reset all data', 'Continue');
 
-    await fill({ [RESET_INPUT]: text });
+    await fillInputs({ [RESET_INPUT]: text });
 
     expect(
       screen.getByRole('button', { name: 'Reset', disabled: !isEnabled }),
@@ -91,27 +91,27 @@ describe('reset', () => {
   });
 
   test('starts at the first step after it was canceled', async () => {
-    await press('Settings', 'Reset all data', 'Continue', 'Cancel');
+    await pressButtons('Settings', 'Reset all data', 'Continue', 'Cancel');
 
-    await press('Reset all data');
+    await pressButtons('Reset all data');
 
     expect(queryHeading('Reset all data?')).toBeOnTheScreen();
   });
 
   test('clears the default unit', async () => {
-    await press('Settings');
-    await choose('Default unit °F');
+    await pressButtons('Settings');
+    await selectRadios('Default unit °F');
 
     await resetAllData();
-    await press('Custom trial');
+    await pressButtons('Custom trial');
 
     expect(getRadio('Unit °C')).toBeChecked();
   });
 
   test('clears the search and the filter', async () => {
-    await choose('Preferred');
-    await fill({ 'Search food or appliance': 'okra' });
-    await press('Settings');
+    await selectRadios('Preferred');
+    await fillInputs({ 'Search food or appliance': 'okra' });
+    await pressButtons('Settings');
 
     await resetAllData();
 
@@ -121,7 +121,7 @@ describe('reset', () => {
   });
 
   test('shows a failed write inside the dialog and deletes nothing', async () => {
-    await press('Settings');
+    await pressButtons('Settings');
     app.failures.write = true;
 
     await resetAllData();
@@ -133,7 +133,7 @@ describe('reset', () => {
   });
 
   test('says so when only the default unit could not be reset', async () => {
-    await press('Settings');
+    await pressButtons('Settings');
     failSettingsWrites();
 
     await resetAllData();

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import {
-  choose,
-  fill,
+  selectRadios,
+  fillInputs,
   fillRequiredFields,
   getButton,
   getInput,
   getRadio,
   listCardFoods,
-  press,
+  pressButtons,
   queryButton,
   queryHeading,
 } from '../support/interactions';
@@ -18,11 +18,13 @@ const app = setUpTestApp();
 
 async function openNewTrialForm() {
   await app.launch();
-  await press(queryButton('Custom trial') ? 'Custom trial' : 'New trial');
+  await pressButtons(
+    queryButton('Custom trial') ? 'Custom trial' : 'New trial',
+  );
 }
 
 async function saveAndReadTrial() {
-  await press('Save as draft');
+  await pressButtons('Save as draft');
   return (await app.listTrials())[0];
 }
 
@@ -39,7 +41,7 @@ describe('a new trial', () => {
 
   test('has no number in any placeholder', async () => {
     await openNewTrialForm();
-    await choose('Preheat Yes');
+    await selectRadios('Preheat Yes');
 
     expect(getInput('Midpoint note').props.placeholder).toMatch(/timing/i);
     expect(screen.queryAllByPlaceholderText(/\d/)).toEqual([]);
@@ -47,8 +49,8 @@ describe('a new trial', () => {
 
   test('stores every field', async () => {
     await openNewTrialForm();
-    await choose('Unit °F', 'Preheat Yes');
-    await fill({
+    await selectRadios('Unit °F', 'Preheat Yes');
+    await fillInputs({
       Food: ' Wings ',
       Appliance: 'Basket',
       'Source note': 'Dry rub',
@@ -59,7 +61,7 @@ describe('a new trial', () => {
       'Preheat minutes': '3',
       'Midpoint note': 'Twice',
     });
-    await press(/^Starting state/, 'Done', /^Basket load/, 'Done');
+    await pressButtons(/^Starting state/, 'Done', /^Basket load/, 'Done');
 
     expect(await saveAndReadTrial()).toMatchObject({
       food: 'Wings',
@@ -83,16 +85,16 @@ describe('a new trial', () => {
     await openNewTrialForm();
     await fillRequiredFields();
 
-    await press('Save as draft');
+    await pressButtons('Save as draft');
 
     expect(screen.getAllByText('Other / not noted')).toHaveLength(2);
   });
 
   test('drops the preheat minutes when preheat is set back to No', async () => {
     await openNewTrialForm();
-    await choose('Preheat Yes');
+    await selectRadios('Preheat Yes');
     await fillRequiredFields({ 'Preheat minutes': '99' });
-    await choose('Preheat No');
+    await selectRadios('Preheat No');
 
     expect(await saveAndReadTrial()).toMatchObject({
       preheat: false,
@@ -105,7 +107,7 @@ describe('a new trial', () => {
     await openNewTrialForm();
     await fillRequiredFields({ Food: food });
 
-    await press('Save as draft');
+    await pressButtons('Save as draft');
 
     expect(queryHeading(food)).toBeOnTheScreen();
   });
@@ -114,7 +116,7 @@ describe('a new trial', () => {
     await openNewTrialForm();
     await fillRequiredFields();
 
-    await press('Save as draft', 'Back');
+    await pressButtons('Save as draft', 'Back');
 
     expect(listCardFoods()).toEqual(['Wings']);
   });
@@ -124,7 +126,7 @@ describe('validation', () => {
   test('shows a message under each invalid field', async () => {
     await openNewTrialForm();
 
-    await press('Save as draft');
+    await pressButtons('Save as draft');
 
     expect(
       screen.getByRole('alert', { name: 'Enter the food.' }),
@@ -141,7 +143,7 @@ describe('validation', () => {
     await openNewTrialForm();
     await fillRequiredFields({ Food: '   ' });
 
-    await press('Save as draft');
+    await pressButtons('Save as draft');
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
       'Enter the food.',
@@ -150,9 +152,9 @@ describe('validation', () => {
 
   test('the unit toggle keeps the typed number', async () => {
     await openNewTrialForm();
-    await fill({ Temperature: '200' });
+    await fillInputs({ Temperature: '200' });
 
-    await choose('Unit °F');
+    await selectRadios('Unit °F');
 
     expect(getInput('Temperature')).toHaveDisplayValue('200');
   });
@@ -160,12 +162,12 @@ describe('validation', () => {
   test('switching to the suggested unit clears the range message', async () => {
     await openNewTrialForm();
     await fillRequiredFields({ Temperature: '400' });
-    await press('Save as draft');
+    await pressButtons('Save as draft');
     expect(
       screen.getByText('Enter 50 to 300 °C. Did you mean °F?'),
     ).toBeOnTheScreen();
 
-    await choose('Unit °F');
+    await selectRadios('Unit °F');
 
     expect(screen.queryByRole('alert')).toBeNull();
   });
@@ -187,7 +189,7 @@ describe('name suggestions', () => {
     await app.addDraft({ food: 'Tofu' });
     await openNewTrialForm();
 
-    await fill({ Food: 'win' });
+    await fillInputs({ Food: 'win' });
 
     expect(getButton('Use Wings')).toBeOnTheScreen();
     expect(queryButton('Use Tofu')).toBeNull();
@@ -197,7 +199,7 @@ describe('name suggestions', () => {
     await app.addDraft({ food: 'Wings', applianceLabel: 'Basket' });
     await openNewTrialForm();
 
-    await press('Use Basket');
+    await pressButtons('Use Basket');
 
     expect(getInput('Appliance')).toHaveDisplayValue('Basket');
     expect(getInput('Food')).toHaveDisplayValue('');
@@ -210,7 +212,7 @@ describe('editing', () => {
     await app.addDraft({ temperatureValue: 400, temperatureUnit: 'F' });
     await app.launch();
 
-    await press(/^Wings/, 'Edit');
+    await pressButtons(/^Wings/, 'Edit');
 
     expect(getRadio('Unit °F')).toBeChecked();
   });
@@ -218,10 +220,10 @@ describe('editing', () => {
   test('a completed trial is saved with "Save" and keeps its scores', async () => {
     await app.addCompleted({}, { browning: 2 });
     await app.launch();
-    await press(/^Wings/, 'Edit');
-    await fill({ Temperature: '190' });
+    await pressButtons(/^Wings/, 'Edit');
+    await fillInputs({ Temperature: '190' });
 
-    await press('Save');
+    await pressButtons('Save');
 
     expect(screen.getByText('190 °C')).toBeOnTheScreen();
     expect(screen.getByLabelText('Browning 2 of 5')).toBeOnTheScreen();
@@ -231,10 +233,10 @@ describe('editing', () => {
     await app.addDraft({ food: 'Wings' });
     await app.addDraft({ food: 'Tofu' });
     await app.launch();
-    await press(/^Wings/, 'Edit');
-    await fill({ Food: 'Hot wings' });
+    await pressButtons(/^Wings/, 'Edit');
+    await fillInputs({ Food: 'Hot wings' });
 
-    await press('Save as draft', 'Back');
+    await pressButtons('Save as draft', 'Back');
 
     expect(listCardFoods()).toEqual(['Tofu', 'Hot wings']);
   });

@@ -1,13 +1,13 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import {
   changeAppState,
-  choose,
-  fill,
+  selectRadios,
+  fillInputs,
   fillRequiredFields,
   getButton,
   listCardFoods,
-  longPress,
-  press,
+  longPressButton,
+  pressButtons,
   queryHeading,
   waitForIdle,
 } from '../support/interactions';
@@ -84,7 +84,7 @@ describe('filters and search', () => {
   ])('%s lists its trials, newest first', async (filter, expectedFoods) => {
     await launchWithMixedLog();
 
-    await choose(filter);
+    await selectRadios(filter);
 
     expect(listCardFoods()).toEqual(expectedFoods);
   });
@@ -92,7 +92,7 @@ describe('filters and search', () => {
   test('search ignores case and accents', async () => {
     await launchWithMixedLog();
 
-    await fill({ [SEARCH]: 'JALAPENO' });
+    await fillInputs({ [SEARCH]: 'JALAPENO' });
 
     expect(listCardFoods()).toEqual(['Jalapeño poppers']);
   });
@@ -100,18 +100,18 @@ describe('filters and search', () => {
   test('search combines with the filter', async () => {
     await launchWithMixedLog();
 
-    await fill({ [SEARCH]: 'basket' });
-    await choose('Completed');
+    await fillInputs({ [SEARCH]: 'basket' });
+    await selectRadios('Completed');
 
     expect(listCardFoods()).toEqual(['Wings']);
   });
 
   test('a search without a match has a way out', async () => {
     await launchWithMixedLog();
-    await fill({ [SEARCH]: 'okra' });
+    await fillInputs({ [SEARCH]: 'okra' });
     expect(queryHeading('No matches')).toBeOnTheScreen();
 
-    await press('Show all trials');
+    await pressButtons('Show all trials');
 
     expect(listCardFoods()).toHaveLength(3);
   });
@@ -125,10 +125,10 @@ describe('filters and search', () => {
     async (filter, title, addTrial) => {
       await app[addTrial]();
       await app.launch();
-      await choose(filter);
+      await selectRadios(filter);
       expect(queryHeading(title)).toBeOnTheScreen();
 
-      await press('Show all trials');
+      await pressButtons('Show all trials');
 
       expect(listCardFoods()).toEqual(['Wings']);
     },
@@ -136,12 +136,12 @@ describe('filters and search', () => {
 
   test('a new trial is visible although a filter and a search were active', async () => {
     await launchWithMixedLog();
-    await choose('Preferred');
-    await fill({ [SEARCH]: 'wings' });
-    await press('New trial');
+    await selectRadios('Preferred');
+    await fillInputs({ [SEARCH]: 'wings' });
+    await pressButtons('New trial');
     await fillRequiredFields({ Food: 'Salmon' });
 
-    await press('Save as draft', 'Back');
+    await pressButtons('Save as draft', 'Back');
 
     expect(listCardFoods()[0]).toBe('Salmon');
   });
@@ -151,39 +151,39 @@ describe('selection', () => {
   beforeEach(launchWithMixedLog);
 
   test('the first pick is A and the second is B', async () => {
-    await longPress(/^Wings/);
-    await press(/^Tofu/);
+    await longPressButton(/^Wings/);
+    await pressButtons(/^Tofu/);
 
     expect(getButton(/^Picked as A, Wings/)).toBeSelected();
     expect(getButton(/^Picked as B, Tofu/)).toBeSelected();
   });
 
   test('a third pick replaces B', async () => {
-    await longPress(/^Wings/);
-    await press(/^Tofu/, /^Jalapeño/);
+    await longPressButton(/^Wings/);
+    await pressButtons(/^Tofu/, /^Jalapeño/);
 
     expect(listCardFoods()).toEqual(['Tofu', 'Picked as B', 'Picked as A']);
   });
 
   test('Compare is disabled until two trials are picked', async () => {
-    await longPress(/^Wings/);
+    await longPressButton(/^Wings/);
 
     expect(getButton('Compare')).toBeDisabled();
   });
 
   test('tapping the picked trial unpicks it instead of picking it twice', async () => {
-    await longPress(/^Wings/);
+    await longPressButton(/^Wings/);
 
-    await press(/^Picked as A/);
+    await pressButtons(/^Picked as A/);
 
     expect(queryHeading('Trials')).toBeOnTheScreen();
   });
 
   test('a pick survives a search', async () => {
-    await longPress(/^Wings/);
-    await fill({ [SEARCH]: 'tofu' });
+    await longPressButton(/^Wings/);
+    await fillInputs({ [SEARCH]: 'tofu' });
 
-    await press(/^Tofu/, 'Compare');
+    await pressButtons(/^Tofu/, 'Compare');
 
     expect(screen.getByLabelText(/^Food: A Wings, B Tofu/)).toBeOnTheScreen();
   });

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { choose, chooseAllScores, fill, press } from '../support/interactions';
+import {
+  selectRadios,
+  selectAllScores,
+  fillInputs,
+  pressButtons,
+} from '../support/interactions';
 import { setUpTestApp } from '../support/testApp';
 
 const app = setUpTestApp();
@@ -7,7 +12,7 @@ const app = setUpTestApp();
 async function openCompleteForm() {
   await app.addDraft();
   await app.launch();
-  await press(/^Wings/, 'Complete');
+  await pressButtons(/^Wings/, 'Complete');
 }
 
 test.each([
@@ -19,7 +24,7 @@ test.each([
 ])('a score of %i reads "%s"', async (score, label) => {
   await openCompleteForm();
 
-  await choose(`Browning ${score}`);
+  await selectRadios(`Browning ${score}`);
 
   expect(screen.getByText(label)).toBeOnTheScreen();
 });
@@ -27,7 +32,7 @@ test.each([
 test('choosing a score plays a haptic tick', async () => {
   await openCompleteForm();
 
-  await choose('Browning 4');
+  await selectRadios('Browning 4');
 
   expect(app.haptics.playTick).toHaveBeenCalledTimes(1);
 });
@@ -35,7 +40,7 @@ test('choosing a score plays a haptic tick', async () => {
 test('the footer names the missing scores', async () => {
   await openCompleteForm();
 
-  await choose('Browning 4');
+  await selectRadios('Browning 4');
 
   expect(
     screen.getByText('Score crispness and center texture to finish'),
@@ -44,10 +49,10 @@ test('the footer names the missing scores', async () => {
 
 test('Detail shows the average, the notes and the next adjustment', async () => {
   await openCompleteForm();
-  await chooseAllScores();
-  await fill({ Notes: 'Great skin', 'Next adjustment': 'Cooler' });
+  await selectAllScores();
+  await fillInputs({ Notes: 'Great skin', 'Next adjustment': 'Cooler' });
 
-  await press('Complete');
+  await pressButtons('Complete');
 
   expect(screen.getByText('4.7')).toBeOnTheScreen();
   expect(screen.getByText('Great skin')).toBeOnTheScreen();
@@ -56,10 +61,10 @@ test('Detail shows the average, the notes and the next adjustment', async () => 
 
 test('notes over the limit block completing', async () => {
   await openCompleteForm();
-  await chooseAllScores();
-  await fill({ Notes: 'x'.repeat(2001) });
+  await selectAllScores();
+  await fillInputs({ Notes: 'x'.repeat(2001) });
 
-  await press('Complete');
+  await pressButtons('Complete');
 
   expect(
     screen.getByRole('alert', { name: /2000 characters/ }),
@@ -70,10 +75,10 @@ test('"Edit result" keeps the completion time, the status and the star', async (
   const trialId = await app.addPreferred();
   const { completedAt } = await app.getTrial(trialId);
   await app.launch();
-  await press(/^Wings/, 'Edit result');
-  await choose('Browning 1');
+  await pressButtons(/^Wings/, 'Edit result');
+  await selectRadios('Browning 1');
 
-  await press('Save');
+  await pressButtons('Save');
 
   expect(await app.getTrial(trialId)).toMatchObject({
     browning: 1,

@@ -1,23 +1,23 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getButton, press } from '../support/interactions';
+import { getButton, pressButtons } from '../support/interactions';
 import { setUpTestApp } from '../support/testApp';
 
 const app = setUpTestApp();
 
 beforeEach(async () => {
   await app.launch();
-  await press('Custom trial');
+  await pressButtons('Custom trial');
 });
 
 async function turnWheel(newValue, newIndex) {
-  await press(/^Basket load/);
+  await pressButtons(/^Basket load/);
   fireEvent(screen.getByTestId('Basket load picker'), 'change', {
     nativeEvent: { newValue, newIndex },
   });
 }
 
 test('commits the visible item on Done although the wheel did not move', async () => {
-  await press(/^Basket load/, 'Done');
+  await pressButtons(/^Basket load/, 'Done');
 
   expect(getButton('Basket load, Single layer')).toBeOnTheScreen();
 });
@@ -25,7 +25,7 @@ test('commits the visible item on Done although the wheel did not move', async (
 test('commits the item that the wheel was turned to', async () => {
   await turnWheel('crowded', 2);
 
-  await press('Done');
+  await pressButtons('Done');
 
   expect(getButton('Basket load, Crowded')).toBeOnTheScreen();
 });
@@ -33,7 +33,7 @@ test('commits the item that the wheel was turned to', async () => {
 test('keeps the field unchanged on Cancel', async () => {
   await turnWheel('crowded', 2);
 
-  await press('Cancel');
+  await pressButtons('Cancel');
 
   expect(getButton('Basket load, Choose')).toBeOnTheScreen();
 });

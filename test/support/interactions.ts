@@ -45,19 +45,19 @@ export function listCardFoods(): string[] {
 }
 
 /** Presses each named button in turn. */
-export async function press(...names: Name[]) {
+export async function pressButtons(...names: Name[]) {
   for (const name of names) {
     fireEvent.press(getButton(name));
     await waitForIdle();
   }
 }
 
-export async function longPress(name: Name) {
+export async function longPressButton(name: Name) {
   fireEvent(getButton(name), 'longPress');
   await waitForIdle();
 }
 
-export async function choose(...names: Name[]) {
+export async function selectRadios(...names: Name[]) {
   for (const name of names) {
     fireEvent.press(getRadio(name));
     await waitForIdle();
@@ -65,7 +65,7 @@ export async function choose(...names: Name[]) {
 }
 
 /** Replaces the text of each labelled input. */
-export async function fill(values: Record<string, string>) {
+export async function fillInputs(values: Record<string, string>) {
   for (const [label, text] of Object.entries(values)) {
     await act(async () => fireEvent.changeText(getInput(label), text));
   }
@@ -73,7 +73,7 @@ export async function fill(values: Record<string, string>) {
 }
 
 export function fillRequiredFields(overrides: Record<string, string> = {}) {
-  return fill({
+  return fillInputs({
     Food: 'Wings',
     Temperature: '200',
     Minutes: '12',
@@ -81,8 +81,8 @@ export function fillRequiredFields(overrides: Record<string, string> = {}) {
   });
 }
 
-export function chooseAllScores() {
-  return choose('Browning 5', 'Crispness 5', 'Center texture 4');
+export function selectAllScores() {
+  return selectRadios('Browning 5', 'Crispness 5', 'Center texture 4');
 }
 
 /** Calls the AppState listeners that are still subscribed. */
